@@ -63,3 +63,7 @@ export const PRIMARY_GRADIENT = {
 export function getColorVariables(palette: Palette): Record<string, string> {
   return Object.fromEntries(Object.entries(palette).map(([name, value]) => [`--color-${name}`, value]));
 }
+
+/** For surfaces that float over content: menus and toasts. */
+export const FLOATING_SHADOW = { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.16)' };
+export const PRIMARY_SHADOW = { boxShadow: '0 8px 20px rgba(91, 76, 204, 0.4)' };

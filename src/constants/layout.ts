@@ -1,0 +1,2 @@
+export const GUTTER = 16;
+export const ANIMATION_DURATION_MS = 250;
