@@ -1,0 +1,99 @@
+import { getFieldError } from './fieldSchemas';
+import type { Journal } from './journal';
+import { EMPTY_MATERIAL_INPUT, parseMaterialInput, type MaterialInput } from './materialInput';
+import { getCompleteStepEdits, getNewStepCreatedAt, type OpenStep } from './nextSteps';
+import { joinNotes } from './notes';
+import { createIssue, createMaterialUse, createNextStep } from './recordFactories';
+import type { RecordSet, Session } from './records';
+import { collapseWhitespace } from './text';
+import { DAY_MS } from './time';
+import { getElapsedSec, startTimer, type Timer } from './timer';
+
+/** The state of a session in progress that stays on this device until Finish. */
+export interface Recording {
+  sessionId: string;
+  timer: Timer;
+  /** Set while the user has not answered the prompt about a timer that ran without activity. */
+  elapsedSecBeforeIdle: number | null;
+  noteText: string;
+  issueText: string;
+  materialInput: MaterialInput;
+  nextStepText: string;
+  /** The step that Finish marks done. */
+  completedStep: OpenStep | null;
+}
+
+export type RecordingInputName = 'note' | 'material' | 'issue' | 'nextStep';
+
+export function createRecording(sessionId: string, nowMs: number): Recording {
+  return {
+    sessionId,
+    timer: startTimer(nowMs),
+    elapsedSecBeforeIdle: null,
+    noteText: '',
+    issueText: '',
+    materialInput: EMPTY_MATERIAL_INPUT,
+    nextStepText: '',
+    completedStep: null,
+  };
+}
+
+/** True if a draft recorded on another device has had no update for 24 hours, so this device may save it. */
+export function isDraftAbandoned(session: Session, nowMs: number): boolean {
+  return nowMs - session.updatedAt >= DAY_MS;
+}
+
+/** Returns the first input whose typed text Finish cannot include unchanged, or `null`. */
+export function findInvalidInput(recording: Recording, session: Session): RecordingInputName | null {
+  const { noteText, materialInput, issueText, nextStepText } = recording;
+  if (getFieldError('notes', joinNotes([session.notes, noteText])) !== null) return 'note';
+  if (materialInput.name.trim() !== '' && parseMaterialInput(materialInput) === null) return 'material';
+  if (issueText.trim() !== '' && getFieldError('issue', collapseWhitespace(issueText)) !== null) return 'issue';
+  if (getFieldError('nextStep', collapseWhitespace(nextStepText)) !== null) return 'nextStep';
+  return null;
+}
+
+interface FinishContext {
+  journal: Journal;
+  nowMs: number;
+  createId: () => string;
+}
+
+function getNextStepEdits(
+  recording: Recording,
+  projectId: string,
+  { journal, nowMs, createId }: FinishContext,
+): RecordSet {
+  const project = journal.getProject(projectId);
+  const edits =
+    project && recording.completedStep ? getCompleteStepEdits(journal, project, recording.completedStep) : {};
+  const text = collapseWhitespace(recording.nextStepText);
+  if (text === '') return edits;
+
+  const createdAt = getNewStepCreatedAt(journal, projectId, nowMs);
+  const nextStep = createNextStep({ id: createId(), projectId, text, createdAt });
+  return { ...edits, nextSteps: [...(edits.nextSteps ?? []), nextStep] };
+}
+
+/** Returns the edits that save a draft, including text typed but not yet added. Call `findInvalidInput` first. */
+export function getFinishEdits(recording: Recording, session: Session, context: FinishContext): RecordSet {
+  const { nowMs, createId } = context;
+  const material = parseMaterialInput(recording.materialInput);
+  const issueText = collapseWhitespace(recording.issueText);
+  const savedSession: Session = {
+    ...session,
+    state: 'saved',
+    endedAt: Math.max(nowMs, session.startedAt),
+    durationSec: getElapsedSec(recording.timer, nowMs),
+    notes: joinNotes([session.notes, recording.noteText]),
+    // Another device may have deleted the project, and so this draft, during the session.
+    deletedAt: null,
+  };
+
+  return {
+    ...getNextStepEdits(recording, session.projectId, context),
+    sessions: [savedSession],
+    materialUses: material === null ? [] : [createMaterialUse({ id: createId(), sessionId: session.id, ...material })],
+    issues: issueText === '' ? [] : [createIssue({ id: createId(), sessionId: session.id, text: issueText })],
+  };
+}
