@@ -1,0 +1,58 @@
+import { getDayNumber, getDeviceLocalTime, getYearStart, type LocalTime } from '../../domain/time';
+import type { Locale } from '../../services/Locale';
+
+export type DateFormatter = ReturnType<typeof createDateFormatter>;
+
+/** Formats `LocalTime` values in the phone's locale. Dates outside the current year include the year. */
+export function createDateFormatter(locale: Locale, getCurrentTime: () => number) {
+  function createFormat(options: Intl.DateTimeFormatOptions) {
+    // Constructed on first use: Intl.DateTimeFormat is slow to create on Android.
+    let format: Intl.DateTimeFormat | undefined;
+    return (localTime: LocalTime) => {
+      format ??= new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC' });
+      return format.format(localTime);
+    };
+  }
+
+  const getToday = () => getDeviceLocalTime(getCurrentTime());
+
+  function createFormatWithOptionalYear(options: Intl.DateTimeFormatOptions) {
+    const formatWithoutYear = createFormat(options);
+    const formatWithYear = createFormat({ ...options, year: 'numeric' });
+    return (localTime: LocalTime) =>
+      getYearStart(localTime) === getYearStart(getToday()) ? formatWithoutYear(localTime) : formatWithYear(localTime);
+  }
+
+  const formatDate = createFormatWithOptionalYear({ day: 'numeric', month: 'short' });
+
+  function formatRelativeDate(localTime: LocalTime): string {
+    const daysAgo = getDayNumber(getToday()) - getDayNumber(localTime);
+    if (daysAgo === 0) return 'Today';
+    if (daysAgo === 1) return 'Yesterday';
+    return daysAgo > 1 && daysAgo < 7 ? `${daysAgo} days ago` : formatDate(localTime);
+  }
+
+  return {
+    getToday,
+    /** "7 Jan" */
+    formatDate,
+    /** "Today", "Yesterday", "4 days ago", then "12 Dec" */
+    formatRelativeDate,
+    /** "7 Jan 2027" */
+    formatFullDate: createFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
+    /** "Thu 7 Jan" */
+    formatWeekdayDate: createFormatWithOptionalYear({ weekday: 'short', day: 'numeric', month: 'short' }),
+    /** "Thu" */
+    formatWeekday: createFormat({ weekday: 'short' }),
+    /** "January 2027" */
+    formatMonth: createFormat({ month: 'long', year: 'numeric' }),
+    /** "2027" */
+    formatYear: createFormat({ year: 'numeric' }),
+    /** "09:00" or "9:00 AM" */
+    formatTime: createFormat({
+      hour: locale.uses24HourClock ? '2-digit' : 'numeric',
+      minute: '2-digit',
+      hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
+    }),
+  };
+}

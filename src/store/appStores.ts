@@ -1,0 +1,44 @@
+import { createCoreStores } from './coreStores';
+import { createDateStore } from './dateStore';
+import { createEntryActions } from './entryActions';
+import { createPhotoImportStore } from './photoImportStore';
+import { createProjectActions } from './projectActions';
+import { createRecordingActions } from './recordingActions';
+import { createRecordingStore } from './recordingStore';
+import { createSessionActions } from './sessionActions';
+import { loadStoredData } from '../lib/storage/loadStoredData';
+import type { Services } from '../services/Services';
+import type { Unsubscribe } from '../services/System';
+
+export type AppStores = Awaited<ReturnType<typeof loadAppStores>>;
+
+/** Reads local storage and creates the stores of one app instance. */
+export async function loadAppStores(services: Services) {
+  const storedData = await loadStoredData(services.keyValueStorage, services.getCurrentTime());
+  const coreStores = createCoreStores(services, storedData);
+  const recordingStore = createRecordingStore(coreStores);
+
+  return {
+    ...coreStores,
+    recordingStore,
+    dateStore: createDateStore(services),
+    photoImportStore: createPhotoImportStore(coreStores, recordingStore),
+    projectActions: createProjectActions(coreStores),
+    sessionActions: createSessionActions(coreStores),
+    entryActions: createEntryActions(coreStores, recordingStore),
+    recordingActions: createRecordingActions(coreStores, recordingStore),
+  };
+}
+
+/** Starts the timers and listeners of all stores. Returns the function that stops them. */
+export function startBackgroundTasks(stores: AppStores): Unsubscribe {
+  stores.photoImportStore.resumeImports();
+  const stopFunctions = [
+    stores.storageStore.startWriteRetries(),
+    stores.photoFileStore.startCleanup(),
+    stores.recordingStore.startAutosave(),
+    stores.dateStore.startDayTracking(),
+    stores.toastStore.dismissToast,
+  ];
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+}
