@@ -1,6 +1,5 @@
 import { createContext } from 'react';
 
-import type { Palette } from '../constants/colors';
+import { LIGHT_COLORS } from '../constants/colors';
 
-/** Overrides the system color scheme for a subtree; `null` follows the system. */
-export const PaletteContext = createContext<Palette | null>(null);
+export const PaletteContext = createContext(LIGHT_COLORS);

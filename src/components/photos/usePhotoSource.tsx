@@ -1,0 +1,61 @@
+import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+
+import { useCurrentOverlay, useOverlayControls } from '../../hooks/useOverlay';
+import { useServices, useStores } from '../../hooks/useStores';
+import { getPhotoErrorMessage } from '../../lib/photos/getPhotoErrorMessage';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+
+function CameraDeniedSheet({ onChoice }: { onChoice: (usesLibrary: boolean) => void }) {
+  const { closeOverlay } = useCurrentOverlay();
+  const { system } = useServices();
+
+  function chooseLibrary() {
+    closeOverlay();
+    onChoice(true);
+  }
+
+  function chooseSettings() {
+    closeOverlay();
+    onChoice(false);
+    system.openAppSettings();
+  }
+
+  return (
+    <Sheet
+      title="The camera is off for Benchnote"
+      description="You can pick photos from your library instead, or allow the camera in your phone’s settings."
+      onDismiss={() => onChoice(false)}
+    >
+      <Button label="Choose from library" icon={Image02Icon} onPress={chooseLibrary} />
+      <Button label="Open settings" variant="outline" onPress={chooseSettings} />
+    </Sheet>
+  );
+}
+
+/** Both functions resolve to the URIs of the chosen images. They show any error themselves and never reject. */
+export function usePhotoSource() {
+  const { services, toastStore } = useStores();
+  const { openOverlay } = useOverlayControls();
+
+  async function pickFromLibrary(maxCount?: number): Promise<string[]> {
+    try {
+      return await services.photoPicker.pickPhotos(maxCount);
+    } catch (error) {
+      toastStore.showError(getPhotoErrorMessage(error));
+      return [];
+    }
+  }
+
+  async function takePhoto(): Promise<string[]> {
+    const result = await services.photoPicker.takePhoto().catch(() => null);
+    if (result === null) toastStore.showError('The camera isn’t available. You can add a photo from your library.');
+    if (result?.status === 'captured') return [result.uri];
+    if (result?.status !== 'denied') return [];
+
+    const usesLibrary = await new Promise<boolean>((resolve) => openOverlay(<CameraDeniedSheet onChoice={resolve} />));
+    return usesLibrary ? pickFromLibrary() : [];
+  }
+
+  return { takePhoto, pickFromLibrary };
+}

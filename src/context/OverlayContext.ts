@@ -1,0 +1,19 @@
+import { createContext, type ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+export interface OverlayControls {
+  /** Shows `content` above all screens. Its props are fixed at this call; live data must come from a store. */
+  openOverlay(content: ReactElement): void;
+  closeAllOverlays(): void;
+}
+
+export interface CurrentOverlay {
+  /** Animates from 0 to 1 on opening, and back on closing. */
+  progress: SharedValue<number>;
+  closeOverlay(): void;
+  /** Closes the overlay and runs `action`, unless it is already closing: a double tap submits once. */
+  closeWithAction(action: () => void): void;
+}
+
+export const OverlayControlsContext = createContext<OverlayControls | null>(null);
+export const CurrentOverlayContext = createContext<CurrentOverlay | null>(null);

@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useGoBack } from './useGoBack';
+import { useJournalValue } from './useJournal';
+import type { Project } from '../domain/records';
+
+/**
+ * Leaves the screen when `record`, which the screen is about, no longer exists.
+ * Returns the last existing value, so that the screen stays drawn during its exit transition.
+ */
+export function useScreenRecord<Value>(record: Value | undefined): Value | undefined {
+  const goBack = useGoBack();
+  const isFocused = useIsFocused();
+  const [lastRecord, setLastRecord] = useState(record);
+  if (record !== undefined && record !== lastRecord) setLastRecord(record);
+
+  useEffect(() => {
+    if (record === undefined && isFocused) goBack();
+  }, [record, isFocused, goBack]);
+
+  return record ?? lastRecord;
+}
+
+export function useScreenProject(projectId: string): Project | undefined {
+  return useScreenRecord(useJournalValue((journal) => journal.getProject(projectId)));
+}

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useStores } from './useStores';
+
+/** Returns a function that runs the project's timer and opens Session (live), or opens Resume if the project refuses. */
+export function useStartWork(): (projectId: string) => void {
+  const navigation = useNavigation();
+  const { recordingActions } = useStores();
+
+  return (projectId) => {
+    const sessionId = recordingActions.startWork(projectId);
+    if (sessionId === null) navigation.navigate('Resume', { projectId });
+    else navigation.navigate('LiveSession', { sessionId });
+  };
+}
