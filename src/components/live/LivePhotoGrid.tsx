@@ -1,0 +1,41 @@
+import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import { useStore } from 'zustand';
+
+import { useJournalValue } from '../../hooks/useJournal';
+import { useStores } from '../../hooks/useStores';
+import { PhotoTile } from '../photos/PhotoTile';
+import { AddPhotoTile, PendingPhotoTile, PhotoTileGrid } from '../photos/PhotoTileGrid';
+import { usePhotoSource } from '../photos/usePhotoSource';
+import { useProjectPhotoViewer } from '../viewer/useProjectPhotoViewer';
+
+export function LivePhotoGrid({ sessionId, projectId }: { sessionId: string; projectId: string }) {
+  const { photoImportStore } = useStores();
+  const { pickFromLibrary } = usePhotoSource();
+  const openViewer = useProjectPhotoViewer();
+  const photos = useJournalValue((journal) => journal.getPhotos(sessionId));
+  const pendingPhotos = useStore(photoImportStore.state, (state) => state.imports).filter(
+    (photoImport) => photoImport.sessionId === sessionId && !photos.some(({ id }) => id === photoImport.id),
+  );
+
+  return (
+    <PhotoTileGrid>
+      {photos.map((photo, index) => (
+        <PhotoTile
+          key={photo.id}
+          photo={photo}
+          label={`Photo ${index + 1}`}
+          className="flex-1"
+          onPress={() => openViewer({ projectId, sessionId, photoId: photo.id })}
+        />
+      ))}
+      {pendingPhotos.map((photo) => (
+        <PendingPhotoTile key={photo.id} photo={photo} />
+      ))}
+      <AddPhotoTile
+        icon={Image02Icon}
+        label="Library"
+        onPress={() => photoImportStore.importPhotos(sessionId, pickFromLibrary)}
+      />
+    </PhotoTileGrid>
+  );
+}

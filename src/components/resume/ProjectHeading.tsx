@@ -1,0 +1,46 @@
+import Clock04Icon from '@hugeicons/core-free-icons/Clock04Icon';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { formatDuration } from '../../domain/duration';
+import type { Project } from '../../domain/records';
+import type { Resume } from '../../domain/resume';
+import { formatCount } from '../../domain/text';
+import { getDayNumber, getDeviceLocalTime } from '../../domain/time';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+/** Longer titles use a smaller size, to keep the next step and last session in view. */
+const MAX_LARGE_TITLE_LENGTH = 15;
+
+export function ProjectHeading({ project, resume }: { project: Project; resume: Resume }) {
+  const navigation = useNavigation();
+  const { formatDate, getToday } = useDateFormatter();
+  const createdTime = getDeviceLocalTime(project.createdAt);
+  const startedText = `Started ${getDayNumber(createdTime) === getDayNumber(getToday()) ? 'today' : formatDate(createdTime)}`;
+  const totals =
+    resume.sessionCount === 0
+      ? [startedText]
+      : [formatCount(resume.sessionCount, 'session'), formatDuration(resume.totalDurationSec)];
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text role="heading" variant={project.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}>
+          {project.title}
+        </Text>
+        <Text variant="meta" color="muted">
+          {[project.category, ...totals].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <Button
+        label="Timeline"
+        icon={Clock04Icon}
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('Timeline', { projectId: project.id })}
+      />
+    </View>
+  );
+}
