@@ -1,0 +1,38 @@
+import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import { useStore } from 'zustand';
+
+import type { SectionProps } from './sectionProps';
+import { StartTimeSheet } from './StartTimeSheet';
+import { getLocalStartTime, moveSessionStart, type LocalTime } from '../../domain/time';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useOverlayControls } from '../../hooks/useOverlay';
+import { DurationRow } from '../session/DurationRow';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+
+export function TimeSection({ form, isReadOnly }: SectionProps) {
+  const { openOverlay } = useOverlayControls();
+  const { formatWeekdayDate, formatTime } = useDateFormatter();
+  const startTime = useStore(form.state, ({ values }) => getLocalStartTime(values.session));
+  const duration = useStore(form.state, ({ values }) => values.duration);
+
+  function editStartTime() {
+    const moveStart = (localTime: LocalTime) =>
+      form.updateSession(moveSessionStart(form.state.getState().values.session, localTime));
+    openOverlay(<StartTimeSheet initialTime={startTime} onChange={moveStart} />);
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        title="Started"
+        value={`${formatWeekdayDate(startTime)}, ${formatTime(startTime)}`}
+        leading={<IconTile icon={Calendar03Icon} />}
+        hasChevron={!isReadOnly}
+        onPress={isReadOnly ? undefined : editStartTime}
+      />
+      <DurationRow input={duration} isReadOnly={isReadOnly} onChange={(input) => form.setValues({ duration: input })} />
+    </ListGroup>
+  );
+}

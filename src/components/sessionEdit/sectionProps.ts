@@ -1,0 +1,6 @@
+import type { SessionFormStore } from '../../store/sessionFormStore';
+
+export interface SectionProps {
+  form: SessionFormStore;
+  isReadOnly: boolean;
+}
