@@ -1,0 +1,22 @@
+import { createBrowserFileStore } from './browserFileStore';
+import { browserStorage } from './browserStorage';
+import { browserSystem } from './browserSystem';
+import { createId } from '../../src/platform/createId';
+import { imageEncoder } from '../../src/platform/imageEncoder';
+import { getDeviceLocale } from '../../src/platform/locale';
+import { photoPicker } from '../../src/platform/photoPicker';
+import type { Services } from '../../src/services/Services';
+
+export async function createBrowserServices(): Promise<Services> {
+  return {
+    getCurrentTime: () => Date.now(),
+    createId,
+    locale: getDeviceLocale(),
+    system: browserSystem,
+    keyValueStorage: browserStorage,
+    documentFiles: await createBrowserFileStore('benchnote-documents'),
+    cacheFiles: await createBrowserFileStore('benchnote-cache'),
+    photoPicker,
+    imageEncoder,
+  };
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { Sheet } from '../../src/components/ui/Sheet';
+import { Touchable } from '../../src/components/ui/Touchable';
+import { useOverlayControls } from '../../src/hooks/useOverlay';
+import { useStores } from '../../src/hooks/useStores';
+import { loadDemoData } from '../demo/loadDemoData';
+import type { DevFakes } from '../devServices';
+import { DataSection } from './DataSection';
+import { DeviceSection } from './DeviceSection';
+
+function DevMenuSheet({ fakes }: { fakes: DevFakes }) {
+  return (
+    <Sheet title="Dev menu">
+      <DataSection />
+      <DeviceSection fakes={fakes} />
+    </Sheet>
+  );
+}
+
+/** A handle in the left gutter, clear of the app's controls, that opens the dev menu. */
+export function DevMenu({ fakes }: { fakes: DevFakes }) {
+  const { openOverlay } = useOverlayControls();
+  const stores = useStores();
+  const navigation = useNavigation();
+
+  // Browser tests and the JavaScript console arrange state through this global.
+  useEffect(() => {
+    Object.assign(globalThis, { benchnote: { stores, fakes, navigation, loadDemoData: () => loadDemoData(stores) } });
+  }, [stores, fakes, navigation]);
+
+  return (
+    <Touchable
+      aria-label="Dev menu"
+      className="absolute left-0 top-[45%] h-16 w-4 justify-center"
+      onPress={() => openOverlay(<DevMenuSheet fakes={fakes} />)}
+    >
+      <View className="h-12 w-1.5 rounded-r-full bg-issue" />
+    </Touchable>
+  );
+}
