@@ -5,9 +5,12 @@ import { createId } from '../../src/platform/createId';
 import { imageEncoder } from '../../src/platform/imageEncoder';
 import { getDeviceLocale } from '../../src/platform/locale';
 import { photoPicker } from '../../src/platform/photoPicker';
-import type { Services } from '../../src/services/Services';
+import type { DeviceServices } from '../../src/services/Services';
+import { createBrowserBackupServices } from '../backup/browserBackupServices';
+import { createBrowserReportServices } from '../report/browserReportServices';
+import { createBrowserWidgetServices } from '../widget/browserWidgetServices';
 
-export async function createBrowserServices(): Promise<Services> {
+export async function createBrowserServices(): Promise<DeviceServices> {
   return {
     getCurrentTime: () => Date.now(),
     createId,
@@ -18,5 +21,8 @@ export async function createBrowserServices(): Promise<Services> {
     cacheFiles: await createBrowserFileStore('benchnote-cache'),
     photoPicker,
     imageEncoder,
+    ...createBrowserBackupServices(),
+    ...createBrowserReportServices(),
+    ...createBrowserWidgetServices(),
   };
 }

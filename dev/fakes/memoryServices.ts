@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeBilling } from './fakeBilling';
 import { createFakeSystem } from './fakeSystem';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage } from './memoryStorage';
 import type { Services } from '../../src/services/Services';
+import { createMemoryBackupServices } from '../backup/memoryBackupServices';
+import { createMemoryReportServices } from '../report/memoryReportServices';
+import { createMemorySyncServices } from '../sync/memorySyncServices';
+import { createMemoryVoiceServices } from '../voice/memoryVoiceServices';
+import { createMemoryWidgetServices } from '../widget/memoryWidgetServices';
 
 /** A whole device in memory, for tests and benchmarks in Node. `files` is its disk, by URI. */
 export function createMemoryServices(files = new Map<string, Uint8Array>()) {
@@ -27,6 +33,12 @@ export function createMemoryServices(files = new Map<string, Uint8Array>()) {
         return { uri, width: maxEdgePx, height: Math.round(maxEdgePx * 0.75) };
       },
     },
+    billing: createFakeBilling(),
+    ...createMemorySyncServices(),
+    ...createMemoryBackupServices(files),
+    ...createMemoryReportServices(files),
+    ...createMemoryVoiceServices(),
+    ...createMemoryWidgetServices(),
   } satisfies Services;
 
   return { ...services, files };

@@ -2,6 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
+import { BillingSection } from './BillingSection';
+import { SyncSection } from './SyncSection';
+import { VoiceSection } from './VoiceSection';
+import { WidgetSection } from './WidgetSection';
 import { Sheet } from '../../src/components/ui/Sheet';
 import { Touchable } from '../../src/components/ui/Touchable';
 import { useOverlayControls } from '../../src/hooks/useOverlay';
@@ -15,6 +19,10 @@ function DevMenuSheet({ fakes }: { fakes: DevFakes }) {
   return (
     <Sheet title="Dev menu">
       <DataSection />
+      <BillingSection fakes={fakes} />
+      <SyncSection fakes={fakes} />
+      <VoiceSection fakes={fakes} />
+      <WidgetSection />
       <DeviceSection fakes={fakes} />
     </Sheet>
   );

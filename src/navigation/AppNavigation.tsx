@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { LinkHandler } from './LinkHandler';
 import { RootNavigator } from './RootNavigator';
 import { OverlayHost } from '../components/ui/OverlayHost';
 import { useColors } from '../hooks/useColors';
@@ -13,6 +14,7 @@ export function AppNavigation({ children }: { children: ReactNode }) {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <OverlayHost>
         <RootNavigator />
+        <LinkHandler />
         {children}
       </OverlayHost>
     </NavigationContainer>

@@ -4,14 +4,23 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { StackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 import { EditProjectScreen } from '../screens/EditProjectScreen';
+import { ExportBackupScreen } from '../screens/ExportBackupScreen';
 import { LiveSessionScreen } from '../screens/LiveSessionScreen';
 import { NewProjectScreen } from '../screens/NewProjectScreen';
 import { PastSessionScreen } from '../screens/PastSessionScreen';
 import { PhotoGridScreen } from '../screens/PhotoGridScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { ReportScreen } from '../screens/ReportScreen';
+import { RestoreBackupScreen } from '../screens/RestoreBackupScreen';
 import { ResumeScreen } from '../screens/ResumeScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { SessionEditScreen } from '../screens/SessionEditScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SyncScreen } from '../screens/SyncScreen';
 import { TimelineScreen } from '../screens/TimelineScreen';
+import { UpgradeScreen } from '../screens/UpgradeScreen';
+import { VoiceCaptureScreen } from '../screens/VoiceCaptureScreen';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -20,6 +29,8 @@ function TabNavigator() {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Projects" component={ProjectsScreen} />
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }
@@ -36,8 +47,15 @@ export function RootNavigator() {
       <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} />
       <Stack.Screen name="SessionEdit" component={SessionEditScreen} />
       <Stack.Screen name="PastSession" component={PastSessionScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
+      <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 300 }}>
         <Stack.Screen name="LiveSession" component={LiveSessionScreen} />
+        <Stack.Screen name="VoiceCapture" component={VoiceCaptureScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,3 +1,4 @@
+import { createBackupStore } from './backupStore';
 import { createCoreStores } from './coreStores';
 import { createDateStore } from './dateStore';
 import { createEntryActions } from './entryActions';
@@ -6,6 +7,8 @@ import { createProjectActions } from './projectActions';
 import { createRecordingActions } from './recordingActions';
 import { createRecordingStore } from './recordingStore';
 import { createSessionActions } from './sessionActions';
+import { createSyncStore } from './syncStore';
+import { createWidgetStore } from './widgetStore';
 import { loadStoredData } from '../lib/storage/loadStoredData';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/System';
@@ -23,6 +26,9 @@ export async function loadAppStores(services: Services) {
     recordingStore,
     dateStore: createDateStore(services),
     photoImportStore: createPhotoImportStore(coreStores, recordingStore),
+    syncStore: createSyncStore(coreStores, recordingStore),
+    backupStore: createBackupStore(coreStores),
+    widgetStore: createWidgetStore(coreStores),
     projectActions: createProjectActions(coreStores),
     sessionActions: createSessionActions(coreStores),
     entryActions: createEntryActions(coreStores, recordingStore),
@@ -38,6 +44,10 @@ export function startBackgroundTasks(stores: AppStores): Unsubscribe {
     stores.photoFileStore.startCleanup(),
     stores.recordingStore.startAutosave(),
     stores.dateStore.startDayTracking(),
+    stores.entitlementStore.startEntitlementChecks(),
+    stores.syncStore.startSync(),
+    stores.backupStore.startCleanup(),
+    stores.widgetStore.startPublishing(),
     stores.toastStore.dismissToast,
   ];
   return () => stopFunctions.forEach((stopTask) => stopTask());

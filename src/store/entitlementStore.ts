@@ -11,5 +11,14 @@ export function createEntitlementStore(services: Services, storage: StorageStore
   const isPro = () => isEntitlementActive(storedEntitlement.getState(), services.getCurrentTime());
   const state = createStore(() => ({ isPro: isPro() }));
 
-  return { state, isPro };
+  storedEntitlement.subscribe(() => state.setState({ isPro: isPro() }));
+
+  function startEntitlementChecks() {
+    void Promise.allSettled([
+      services.billing.getEntitlement().then((entitlement) => storedEntitlement.setState(entitlement)),
+    ]);
+    return services.billing.onEntitlementChange((entitlement) => storedEntitlement.setState(entitlement));
+  }
+
+  return { state, isPro, startEntitlementChecks };
 }

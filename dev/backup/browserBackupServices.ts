@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../src/services/BackupServices';
+
+export function createBrowserBackupServices(): BackupServices {
+  return {};
+}

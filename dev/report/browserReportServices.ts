@@ -1,0 +1,5 @@
+import type { ReportServices } from '../../src/services/ReportServices';
+
+export function createBrowserReportServices(): ReportServices {
+  return {};
+}

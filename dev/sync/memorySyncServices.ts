@@ -1,0 +1,5 @@
+import type { SyncServices } from '../../src/services/SyncServices';
+
+export function createMemorySyncServices(): SyncServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VoiceServices } from '../../src/services/VoiceServices';
+
+export function createMemoryVoiceServices(): VoiceServices {
+  return {};
+}

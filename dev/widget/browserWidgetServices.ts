@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../src/services/WidgetServices';
+
+export function createBrowserWidgetServices(): WidgetServices {
+  return {};
+}

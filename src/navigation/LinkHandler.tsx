@@ -1,0 +1,3 @@
+export function LinkHandler() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../services/BackupServices';
+
+export function createPhoneBackupServices(): BackupServices {
+  return {};
+}

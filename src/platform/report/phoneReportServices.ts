@@ -1,0 +1,5 @@
+import type { ReportServices } from '../../services/ReportServices';
+
+export function createPhoneReportServices(): ReportServices {
+  return {};
+}

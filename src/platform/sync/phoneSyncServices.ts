@@ -1,0 +1,5 @@
+import type { SyncServices } from '../../services/SyncServices';
+
+export function createPhoneSyncServices(): SyncServices {
+  return {};
+}

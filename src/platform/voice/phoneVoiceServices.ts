@@ -1,0 +1,5 @@
+import type { VoiceServices } from '../../services/VoiceServices';
+
+export function createPhoneVoiceServices(): VoiceServices {
+  return {};
+}

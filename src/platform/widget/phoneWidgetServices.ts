@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../services/WidgetServices';
+
+export function createPhoneWidgetServices(): WidgetServices {
+  return {};
+}

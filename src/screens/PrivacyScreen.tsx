@@ -1,0 +1,5 @@
+import { Header } from '../components/ui/Header';
+
+export function PrivacyScreen() {
+  return <Header title="Privacy" />;
+}

@@ -1,0 +1,5 @@
+import { Header } from '../components/ui/Header';
+
+export function ReportScreen() {
+  return <Header title="Report" />;
+}

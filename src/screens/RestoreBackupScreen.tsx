@@ -1,0 +1,5 @@
+import { Header } from '../components/ui/Header';
+
+export function RestoreBackupScreen() {
+  return <Header title="RestoreBackup" />;
+}

@@ -1,0 +1,5 @@
+import { Header } from '../components/ui/Header';
+
+export function UpgradeScreen() {
+  return <Header title="Benchnote Pro" />;
+}
