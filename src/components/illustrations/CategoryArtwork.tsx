@@ -2,8 +2,6 @@ import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { type Craft, getCraft } from '../../domain/categories';
-import { useColors } from '../../hooks/useColors';
 import { ElectronicsMotif } from './motifs/ElectronicsMotif';
 import { GeneralMotif } from './motifs/GeneralMotif';
 import { HomeDiyMotif } from './motifs/HomeDiyMotif';
@@ -13,6 +11,8 @@ import { PotteryMotif } from './motifs/PotteryMotif';
 import { ScaleModelMotif } from './motifs/ScaleModelMotif';
 import { SewingMotif } from './motifs/SewingMotif';
 import { WoodworkMotif } from './motifs/WoodworkMotif';
+import { type Craft, getCraft } from '../../domain/categories';
+import { useColors } from '../../hooks/useColors';
 
 interface CraftArtwork {
   /** Draws into a 120 x 120 viewBox. */
