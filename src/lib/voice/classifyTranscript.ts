@@ -1,9 +1,14 @@
 import { type Token, tokenize } from './tokenize';
-import type { MaterialFields } from '../../domain/materials';
+
+export interface SpokenMaterial {
+  name: string;
+  quantity: number | null;
+  unit: string | null;
+}
 
 export interface ClassifiedTranscript {
   work: string[];
-  materials: MaterialFields[];
+  materials: SpokenMaterial[];
   issues: string[];
   nextSteps: string[];
 }
