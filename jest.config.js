@@ -16,7 +16,15 @@ const logicProject = {
   testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/tests/emulator/', '<rootDir>/tests/build/'],
   transform: {
-    '\\.tsx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'], caller: { isServer: true } }],
+    '\\.tsx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { isServer: true },
+      },
+    ],
   },
 };
 
