@@ -1,7 +1,14 @@
-import type { DeviceServices } from '../../src/services/Services';
-import type { VoiceServices } from '../../src/services/VoiceServices';
+import { Platform } from 'react-native';
 
+import { createMemoryVoiceServices } from './memoryVoiceServices';
+import type { DeviceServices } from '../../src/services/Services';
+
+/** A phone uses its real recognizer. A browser uses the fake, because the Web Speech API may upload audio. */
 export async function createDevVoice(_deviceServices: DeviceServices) {
-  const services: VoiceServices = {};
-  return { services };
+  if (Platform.OS === 'web') {
+    const services = createMemoryVoiceServices();
+    return { services, state: services.speechRecognizer.state };
+  }
+  const { createPhoneVoiceServices } = await import('../../src/platform/voice/phoneVoiceServices');
+  return { services: createPhoneVoiceServices(), state: null };
 }

@@ -1,5 +1,6 @@
+import { createFakeSpeechRecognizer } from './fakeSpeechRecognizer';
 import type { VoiceServices } from '../../src/services/VoiceServices';
 
-export function createMemoryVoiceServices(): VoiceServices {
-  return {};
+export function createMemoryVoiceServices() {
+  return { speechRecognizer: createFakeSpeechRecognizer() } satisfies VoiceServices;
 }

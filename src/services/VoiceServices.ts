@@ -1,1 +1,5 @@
-export type VoiceServices = object;
+import type { SpeechRecognizer } from './SpeechRecognizer';
+
+export interface VoiceServices {
+  speechRecognizer: SpeechRecognizer;
+}

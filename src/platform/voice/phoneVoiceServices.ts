@@ -1,5 +1,6 @@
+import { speechRecognizer } from './speechRecognizer';
 import type { VoiceServices } from '../../services/VoiceServices';
 
 export function createPhoneVoiceServices(): VoiceServices {
-  return {};
+  return { speechRecognizer };
 }
