@@ -1,0 +1,74 @@
+import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LanguageBanner } from './LanguageBanner';
+import { ReviewList } from './ReviewList';
+import { ReviewPhotos } from './ReviewPhotos';
+import { ShownStepChoice } from './ShownStepChoice';
+import type { StepProps } from './stepProps';
+import { TranscriptRow } from './TranscriptRow';
+import { formatDuration } from '../../domain/duration';
+import { getDraftDurationSec } from '../../domain/voiceDraft';
+import { VOICE_LIST_NAMES } from '../../domain/voiceItems';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useOverlayControls } from '../../hooks/useOverlay';
+import type { VoiceReviewStore } from '../../store/voiceReviewStore';
+import { DurationSheet } from '../session/DurationSheet';
+import { Button } from '../ui/Button';
+import { ChipButton } from '../ui/Chip';
+import { Header } from '../ui/Header';
+import { Screen, ScreenFooter } from '../ui/Screen';
+import { ScreenScrollView } from '../ui/ScreenScrollView';
+
+function DurationButton({ review }: { review: VoiceReviewStore }) {
+  const { openOverlay } = useOverlayControls();
+  const durationSec = useStore(review.state, getDraftDurationSec);
+
+  return (
+    <View className="max-w-[45%] pr-2.5">
+      <ChipButton
+        label={durationSec === 0 ? 'Time' : formatDuration(durationSec)}
+        aria-label={`Time worked, ${formatDuration(durationSec)}`}
+        icon={Clock01Icon}
+        tone={durationSec === 0 ? 'accent' : 'card'}
+        onPress={() => openOverlay(<DurationSheet initialDurationSec={durationSec} onSubmit={review.setDuration} />)}
+      />
+    </View>
+  );
+}
+
+export function ReviewStep({ capture, onSubmit }: StepProps) {
+  const { review } = capture;
+  const goBack = useGoBack();
+  const isSaving = useStore(review.form.state, ({ status }) => status !== 'editing');
+
+  return (
+    // Save has already read the draft while it waits for photos, so a later edit would be lost.
+    <View className="flex-1" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
+      <Screen
+        header={
+          <Header title="Check and save" subtitle="Nothing is saved yet" onBack={capture.closeReview}>
+            <DurationButton review={review} />
+          </Header>
+        }
+        footer={
+          <ScreenFooter>
+            <Button label="Discard" variant="outline" className="flex-1" onPress={goBack} />
+            <Button label="Save" isBusy={isSaving} className="flex-1" onPress={onSubmit} />
+          </ScreenFooter>
+        }
+      >
+        <ScreenScrollView>
+          <TranscriptRow review={review} />
+          <LanguageBanner />
+          {VOICE_LIST_NAMES.map((listName) => (
+            <ReviewList key={listName} review={review} listName={listName} />
+          ))}
+          <ShownStepChoice review={review} />
+          <ReviewPhotos review={review} />
+        </ScreenScrollView>
+      </Screen>
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CoreStores } from './coreStores';
+import { createVoiceRecorderStore, type RecorderEndReason } from './voiceRecorderStore';
+import { createVoiceReviewStore } from './voiceReviewStore';
+import { getKnownMaterials } from '../domain/materials';
+import { getAppendedText } from '../domain/voiceDraft';
+
+/** Apple's documented limit for `contextualStrings`. */
+const MAX_CONTEXTUAL_STRING_COUNT = 100;
+
+interface VoiceCaptureState {
+  step: 'input' | 'classifying' | 'review';
+  inputMode: 'record' | 'type';
+}
+
+export type VoiceCaptureStore = ReturnType<typeof createVoiceCaptureStore>;
+
+/** The steps of one Voice capture screen. Nothing reaches the journal before `review.saveReview`. */
+export function createVoiceCaptureStore(stores: CoreStores, projectId: string) {
+  const { services, journalStore, entitlementStore, toastStore } = stores;
+  const state = createStore<VoiceCaptureState>(() => ({ step: 'input', inputMode: 'record' }));
+  const recorder = createVoiceRecorderStore(services, handleRecorderEnd);
+  const review = createVoiceReviewStore(stores, projectId);
+
+  /** True if `openReview` would replace items that the user edited. */
+  function hasConflictingEdits(): boolean {
+    const draft = review.state.getState();
+    return draft.hasEditedItems && getAppendedText(draft, recorder.getText()) === null;
+  }
+
+  function handleRecorderEnd(endReason: RecorderEndReason): void {
+    if (endReason === 'unavailable' || endReason === 'languageMissing') state.setState({ inputMode: 'type' });
+    if ((endReason === 'stopped' || endReason === 'timeLimit') && !hasConflictingEdits()) void openReview();
+    if (endReason === 'timeLimit') toastStore.showInfo('That’s three minutes. Everything you said is here.');
+  }
+
+  function startRecording(): void {
+    if (!entitlementStore.isPro() || state.getState().step !== 'input') return;
+    const materials = getKnownMaterials(journalStore.getJournal(), projectId, MAX_CONTEXTUAL_STRING_COUNT);
+    state.setState({ inputMode: 'record' });
+    recorder.startRecording(materials.map((use) => use.materialName));
+  }
+
+  function startTyping(): void {
+    recorder.interruptRecording();
+    state.setState({ inputMode: 'type' });
+  }
+
+  async function openReview(): Promise<void> {
+    if (state.getState().step !== 'input') return;
+    state.setState({ step: 'classifying' });
+    try {
+      await review.setTranscript(recorder.getText());
+      state.setState({ step: 'review' });
+    } catch {
+      toastStore.showError('That couldn’t be sorted. Your words are kept, so try again.');
+      state.setState({ step: 'input' });
+    }
+  }
+
+  function closeReview(): void {
+    // A pending Undo refers to items that the next classification may replace.
+    toastStore.dismissToast();
+    state.setState({ step: 'input' });
+  }
+
+  return { state, recorder, review, startRecording, startTyping, hasConflictingEdits, openReview, closeReview };
+}

@@ -1,0 +1,140 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CoreStores } from './coreStores';
+import type { Undo } from './journalStore';
+import { createSessionFormStore } from './sessionFormStore';
+import { insertAt, removeById, upsertById } from '../domain/collections';
+import { getKnownMaterials } from '../domain/materials';
+import { createSession } from '../domain/recordFactories';
+import { formatCount } from '../domain/text';
+import { getDeviceUtcOffsetMin, SECOND_MS } from '../domain/time';
+import {
+  createDraftEntries,
+  EMPTY_VOICE_DRAFT,
+  getAppendedText,
+  getDraftDurationSec,
+  getDraftStepEdits,
+} from '../domain/voiceDraft';
+import {
+  findItemsError,
+  getWorkNotes,
+  type VoiceItem,
+  type VoiceItemFields,
+  type VoiceListName,
+} from '../domain/voiceItems';
+import { MAX_VOICE_PHOTO_COUNT } from '../domain/voiceLimits';
+import { parseTranscript } from '../lib/speech/parseTranscript';
+
+const PHOTO_LIMIT_MESSAGE = `A voice capture can have up to ${MAX_VOICE_PHOTO_COUNT} photos.`;
+
+const getStartFields = (startedAt: number) => ({ startedAt, utcOffsetMin: getDeviceUtcOffsetMin(startedAt) });
+
+export type VoiceReviewStore = ReturnType<typeof createVoiceReviewStore>;
+
+/** The state of the voice review. A session form holds its photos and saves the session. */
+export function createVoiceReviewStore(stores: CoreStores, projectId: string) {
+  const { services, journalStore, toastStore } = stores;
+  const { createId, getCurrentTime } = services;
+  const capturedAt = getCurrentTime();
+  const sessionId = createId();
+  const form = createSessionFormStore(
+    stores,
+    createSession({ id: sessionId, projectId, state: 'saved', source: 'voice', ...getStartFields(capturedAt) }),
+  );
+  const state = createStore(() => EMPTY_VOICE_DRAFT);
+  let isPickerOpen = false;
+
+  const getItems = () => state.getState().items;
+  const editItems = (items: readonly VoiceItem[]) => state.setState({ items, hasEditedItems: true });
+  const getFormStatus = () => form.state.getState().status;
+
+  /** Classifies `transcript`. Edited items are kept if it only appends words; otherwise all items are replaced. */
+  async function setTranscript(transcript: string): Promise<void> {
+    const draft = state.getState();
+    const appendedText = draft.hasEditedItems ? getAppendedText(draft, transcript) : null;
+    const baseDraft = appendedText === null ? EMPTY_VOICE_DRAFT : draft;
+    const knownNames = getKnownMaterials(journalStore.getJournal(), projectId).map((use) => use.materialName);
+    const parsed = await parseTranscript(appendedText ?? transcript, services.locale.languageTag, knownNames);
+    state.setState({
+      transcript,
+      items: [...baseDraft.items, ...parsed.items.map((fields) => ({ ...fields, id: createId() }))],
+      hasEditedItems: baseDraft.hasEditedItems,
+      spokenDurationSec: parsed.durationSec ?? baseDraft.spokenDurationSec,
+    });
+  }
+
+  /** Replaces the item that has `id`, or adds one. Empty text removes it. */
+  function putItem(fields: VoiceItemFields, id = createId()): void {
+    editItems(fields.text === '' ? removeById(getItems(), id) : upsertById(getItems(), { ...fields, id }));
+  }
+
+  function removeItem(item: VoiceItem): Undo {
+    const index = getItems().findIndex(({ id }) => id === item.id);
+    editItems(removeById(getItems(), item.id));
+    return () => editItems(insertAt(getItems(), index, item));
+  }
+
+  function moveItem(item: VoiceItem, listName: VoiceListName): void {
+    editItems([...removeById(getItems(), item.id), { ...item, listName }]);
+  }
+
+  function getPhotoCount(): number {
+    const { values, pendingPhotos } = form.state.getState();
+    return values.photos.length + pendingPhotos.length;
+  }
+
+  /** Checks the limit before and after `pickUris`, because some pickers ignore `maxCount`. */
+  async function addPhotos(pickUris: (maxCount: number) => Promise<string[]>): Promise<void> {
+    // A double tap would open a second picker.
+    if (isPickerOpen) return;
+    const maxCount = MAX_VOICE_PHOTO_COUNT - getPhotoCount();
+    if (maxCount === 0) return toastStore.showError(PHOTO_LIMIT_MESSAGE);
+
+    // A pending Undo of a removed photo would exceed the limit.
+    toastStore.dismissToast();
+    isPickerOpen = true;
+    const uris = await pickUris(maxCount);
+    isPickerOpen = false;
+    form.addPhotos(uris.slice(0, maxCount));
+    if (uris.length > maxCount) {
+      const refusedText = formatCount(uris.length - maxCount, 'photo wasn’t', 'photos weren’t');
+      toastStore.showError(`${PHOTO_LIMIT_MESSAGE} ${refusedText} added.`);
+    }
+  }
+
+  /** On success the form's `status` becomes `closed`. On failure the user is told why, and the draft is kept. */
+  async function saveReview(): Promise<void> {
+    if (getFormStatus() !== 'editing') return;
+    const draft = state.getState();
+    const error = findItemsError(draft.items);
+    if (error !== null) return toastStore.showError(error);
+
+    // The capture describes work that has just ended.
+    const durationSec = getDraftDurationSec(draft);
+    const startFields = getStartFields(capturedAt - durationSec * SECOND_MS);
+    form.updateSession({ ...startFields, durationSec, notes: getWorkNotes(draft.items) });
+    form.setValues(createDraftEntries(draft, sessionId, createId));
+    await form.saveForm();
+
+    const journal = journalStore.getJournal();
+    const project = journal.getProject(projectId);
+    if (getFormStatus() !== 'closed' || project === undefined) return;
+    journalStore.saveEdits(getDraftStepEdits(draft, project, { journal, nowMs: getCurrentTime(), createId }));
+    services.system.playHaptic('success');
+  }
+
+  return {
+    state,
+    projectId,
+    form,
+    setTranscript,
+    putItem,
+    removeItem,
+    moveItem,
+    setDuration: (typedDurationSec: number) => state.setState({ typedDurationSec }),
+    setShownStepChecked: (isShownStepChecked: boolean) => state.setState({ isShownStepChecked }),
+    getPhotoCount,
+    addPhotos,
+    saveReview,
+  };
+}
