@@ -1,10 +1,10 @@
-import { type Token, tokenize } from './tokenize';
+import type { Category } from './clause';
+import { extractMaterials, type SpokenMaterial } from './extractMaterials';
+import { formatTokens } from './formatTokens';
+import { mergeClauses } from './mergeClauses';
+import { parseTranscript } from './parseTranscript';
 
-export interface SpokenMaterial {
-  name: string;
-  quantity: number | null;
-  unit: string | null;
-}
+export type { SpokenMaterial };
 
 export interface ClassifiedTranscript {
   work: string[];
@@ -13,34 +13,16 @@ export interface ClassifiedTranscript {
   nextSteps: string[];
 }
 
-const CONNECTIVE = /^(but|so|then)$/;
-const PLAN_CUE = /\b(next|tomorrow|needs?|should|remember|will|i'll|going to|have to)\b/i;
-const PROBLEM_CUE = /\b(problem|wrong|too|broke|cracked|won't|isn't|didn't|ran out|leaked|gap)\b/i;
-
-function splitClauses(tokens: Token[]): string[] {
-  return tokens
-    .map(({ word, text, rawText, punctuation }) => {
-      if (CONNECTIVE.test(word)) return '\n';
-      return punctuation === 'period' || punctuation === 'question' ? `${text}\n` : rawText;
-    })
-    .join(' ')
-    .split('\n')
-    .map((clause) => clause.trim().replace(/,$/, ''))
-    .filter((clause) => clause !== '')
-    .map((clause) => clause.charAt(0).toUpperCase() + clause.slice(1));
-}
-
 /** Sorts English speech into four lists, each in spoken order. Speech that fits no other list is work. */
 export function classifyTranscript(transcript: string, knownMaterialNames: string[]): ClassifiedTranscript {
-  const clauses = splitClauses(tokenize(transcript));
-  const pastClauses = clauses.filter((clause) => !PLAN_CUE.test(clause));
-  const pastText = ` ${pastClauses.join(' ').toLowerCase()} `;
+  const items = mergeClauses(parseTranscript(transcript));
+  const formatItems = (category: Category) =>
+    items.filter((item) => item.category === category).map((item) => formatTokens(item.tokens));
+
   return {
-    work: pastClauses.filter((clause) => !PROBLEM_CUE.test(clause)),
-    materials: knownMaterialNames
-      .filter((name) => pastText.includes(` ${name.toLowerCase()} `))
-      .map((name) => ({ name, quantity: null, unit: null })),
-    issues: pastClauses.filter((clause) => PROBLEM_CUE.test(clause)),
-    nextSteps: clauses.filter((clause) => PLAN_CUE.test(clause)),
+    work: formatItems('work'),
+    materials: extractMaterials(items, knownMaterialNames),
+    issues: formatItems('issues'),
+    nextSteps: formatItems('nextSteps'),
   };
 }

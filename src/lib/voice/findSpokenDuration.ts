@@ -1,8 +1,104 @@
+import type { ClassifiedClause } from './classifyClauses';
+import { parseTranscript } from './parseTranscript';
+import { readAmount } from './readAmount';
+import { readNumber } from './readNumber';
+import { getNextToken, hasTag, hasWord, type Token } from './token';
+import {
+  NON_WORK_PREFIXES,
+  NON_WORK_SUFFIXES,
+  SESSION_CUES,
+  TOTAL_CUES,
+  WAITING_CUES,
+  WORKING_CUES,
+} from './vocabulary/durationCues';
+import { TIME_UNITS } from './vocabulary/units';
 import { MAX_DURATION_SEC } from '../../domain/limits';
 
-/** Returns the time worked in seconds, at most `MAX_DURATION_SEC`, or `null` if `transcript` states none. */
+/** What a duration covers, widest first. A wider scope includes the narrower ones. */
+const SCOPES = ['total', 'session', 'task'] as const;
+const CONTEXT_LENGTH = 3;
+
+interface SpokenDuration {
+  durationSec: number;
+  scope: (typeof SCOPES)[number];
+}
+
+/** Reads "ninety minutes", "an hour and a half" or "an hour twenty". */
+function readDuration(tokens: readonly Token[], index: number): { durationSec: number; endIndex: number } | null {
+  const amount = readAmount(tokens, index, TIME_UNITS);
+  if (amount === null || amount.unit === null) return null;
+  if (amount.unit === 'minute') return { durationSec: amount.value * 60, endIndex: amount.endIndex };
+
+  const minutes = getNextToken(tokens, amount.endIndex - 1) === undefined ? null : readNumber(tokens, amount.endIndex);
+  const hasBareMinutes =
+    minutes !== null &&
+    minutes.value % 5 === 0 &&
+    minutes.value < 60 &&
+    !hasTag(getNextToken(tokens, minutes.endIndex - 1), 'noun');
+  return hasBareMinutes
+    ? { durationSec: amount.value * 3600 + minutes.value * 60, endIndex: minutes.endIndex }
+    : { durationSec: amount.value * 3600, endIndex: amount.endIndex };
+}
+
+/** True if the duration between `startIndex` and `endIndex` is time that the speaker worked. */
+function isWorkingTime(clause: ClassifiedClause, startIndex: number, endIndex: number, isWaiting: boolean): boolean {
+  const prefix = clause.body
+    .slice(Math.max(0, startIndex - CONTEXT_LENGTH - 1), startIndex)
+    .filter(
+      (token) => !hasTag(token, 'adverb', 'adjective', 'determiner') && !hasWord(token, 'about', 'around', 'like'),
+    );
+  if (WORKING_CUES.matchesEnd(prefix)) return !hasWord(clause.body[endIndex], 'waiting', 'drying', 'curing');
+  return !isWaiting && !NON_WORK_PREFIXES.matchesEnd(prefix) && !NON_WORK_SUFFIXES.matchesAt(clause.body, endIndex);
+}
+
+function getScope({ body }: ClassifiedClause): SpokenDuration['scope'] {
+  if (TOTAL_CUES.matchesAnywhere(body)) return 'total';
+  return SESSION_CUES.matchesAnywhere(body) ? 'session' : 'task';
+}
+
+function findWorkingTimes(clause: ClassifiedClause): SpokenDuration[] {
+  const durations: SpokenDuration[] = [];
+  const isWaiting = WAITING_CUES.matchesAnywhere(clause.body);
+  const scope = getScope(clause);
+  let index = 0;
+  while (index < clause.body.length) {
+    const duration = readDuration(clause.body, index);
+    if (duration !== null && isWorkingTime(clause, index, duration.endIndex, isWaiting)) {
+      durations.push({ durationSec: duration.durationSec, scope });
+    }
+    index = duration?.endIndex ?? index + 1;
+  }
+  return durations;
+}
+
+/** Joins "two hours | and ten minutes" and "let it dry, | about an hour", so that both parts share their context. */
+function joinFragments(clauses: readonly ClassifiedClause[]): ClassifiedClause[] {
+  const joinedClauses: ClassifiedClause[] = [];
+  clauses.forEach((clause, index) => {
+    const previousBody = clauses[index - 1]?.body ?? [];
+    const isMinutesPart = clause.link === 'addition' && TIME_UNITS.has(previousBody.at(-1)?.word ?? '');
+    const isWaitingDetail = WAITING_CUES.matchesAnywhere(previousBody) && getScope(clause) === 'task';
+    const isFragment = clause.form === 'fragment' && clause.precedingPunctuation !== 'period';
+    if (isFragment && (isMinutesPart || isWaitingDetail)) {
+      for (const token of clause.tokens) joinedClauses.at(-1)?.body.push(token);
+    } else {
+      joinedClauses.push({ ...clause, body: [...clause.body] });
+    }
+  });
+  return joinedClauses;
+}
+
+/**
+ * Returns the time worked in seconds, at most `MAX_DURATION_SEC`, or `null` if `transcript` states none. Drying,
+ * waiting, machine and planned times do not count. The durations of the widest scope are added up.
+ */
 export function findSpokenDurationSec(transcript: string): number | null {
-  const match = /\b(?:spent|worked for|took) (?:about )?(\d{1,4}|an?) (hour|minute)/.exec(transcript.toLowerCase());
-  if (match === null) return null;
-  return Math.min(MAX_DURATION_SEC, (Number(match[1]) || 1) * (match[2] === 'hour' ? 3600 : 60));
+  const durations = joinFragments(parseTranscript(transcript))
+    .filter(({ category }) => category !== 'nextSteps')
+    .flatMap(findWorkingTimes);
+  const widestScope = SCOPES.find((scope) => durations.some((duration) => duration.scope === scope));
+  const totalSec = durations
+    .filter(({ scope }) => scope === widestScope)
+    .reduce((sumSec, { durationSec }) => sumSec + durationSec, 0);
+  return totalSec < 1 ? null : Math.min(MAX_DURATION_SEC, Math.round(totalSec));
 }

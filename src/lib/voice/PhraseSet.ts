@@ -1,0 +1,95 @@
+import { addSuffixS, getGerundForms, getPastForms } from './inflection';
+import type { Token } from './token';
+
+interface Slot {
+  /** The words and `<tag>` names that fill the slot. */
+  keys: string[];
+  isOptional: boolean;
+}
+
+const END_KEY = '$';
+
+function expandKey(key: string): string[] {
+  const stem = key.slice(0, -1);
+  if (key.endsWith('+')) return [stem, addSuffixS(stem)];
+  if (key.endsWith('*')) return [stem, addSuffixS(stem), ...getPastForms(stem), ...getGerundForms(stem)];
+  return [key];
+}
+
+function parseSlot(source: string): Slot {
+  const isOptional = source.endsWith('?');
+  return { keys: (isOptional ? source.slice(0, -1) : source).split('|').flatMap(expandKey), isOptional };
+}
+
+/** Returns the index after the tokens that fill `slots` from `slotIndex` on, or -1 if they do not. */
+function matchSlots(slots: Slot[], slotIndex: number, tokens: readonly Token[], index: number): number {
+  const slot = slots[slotIndex];
+  if (slot === undefined) return index;
+
+  const token = slotIndex === 0 || tokens[index - 1]?.punctuation === 'none' ? tokens[index] : undefined;
+  if (token === undefined && slot.keys.includes(END_KEY)) return index;
+  const isFilled = token !== undefined && (slot.keys.includes(token.word) || slot.keys.includes(`<${token.tag}>`));
+  const endIndex = isFilled ? matchSlots(slots, slotIndex + 1, tokens, index + 1) : -1;
+  return endIndex === -1 && slot.isOptional ? matchSlots(slots, slotIndex + 1, tokens, index) : endIndex;
+}
+
+/**
+ * A set of comma-separated phrases, indexed by first word. No phrase matches across punctuation.
+ *
+ * - `came|fell off`: alternatives
+ * - `ran right? out`: an optional word, in any position but the first
+ * - `screw+`: with its plural; `crack*`: with its regular verb forms
+ * - `too <adjective>`: any token with that tag
+ * - `to go $`: punctuation or the end of the tokens
+ * - `tear-out`: as one word, hyphenated or as two words; not for use inside alternatives
+ */
+export class PhraseSet {
+  private readonly phrasesByFirstKey = new Map<string, Slot[][]>();
+
+  constructor(source: string) {
+    for (const entry of source.split(',')) {
+      const phrase = entry.trim();
+      if (phrase.includes('-')) this.addPhrase(phrase.replace(/-/g, ' '));
+      if (phrase !== '') this.addPhrase(phrase.replace(/-/g, ''));
+    }
+  }
+
+  private addPhrase(phrase: string): void {
+    const slots = phrase.split(/\s+/).map(parseSlot);
+    for (const key of slots[0]?.keys ?? []) {
+      const phrases = this.phrasesByFirstKey.get(key);
+      if (phrases === undefined) this.phrasesByFirstKey.set(key, [slots]);
+      else phrases.push(slots);
+    }
+  }
+
+  /** Returns the token count of the longest phrase that starts at `index`, or 0. */
+  getMatchLength(tokens: readonly Token[], index: number): number {
+    const token = tokens[index];
+    if (token === undefined) return 0;
+
+    let endIndex = index;
+    for (const key of [token.word, `<${token.tag}>`]) {
+      for (const slots of this.phrasesByFirstKey.get(key) ?? []) {
+        endIndex = Math.max(endIndex, matchSlots(slots, 0, tokens, index));
+      }
+    }
+    return endIndex - index;
+  }
+
+  matchesAt(tokens: readonly Token[], index: number): boolean {
+    return this.getMatchLength(tokens, index) > 0;
+  }
+
+  matchesAnywhere(tokens: readonly Token[]): boolean {
+    return tokens.some((_, index) => this.matchesAt(tokens, index));
+  }
+
+  matchesEnd(tokens: readonly Token[]): boolean {
+    return tokens.some((_, index) => this.getMatchLength(tokens, index) === tokens.length - index);
+  }
+
+  hasToken(token: Token | undefined): boolean {
+    return token !== undefined && this.matchesAt([token], 0);
+  }
+}

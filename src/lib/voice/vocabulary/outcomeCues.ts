@@ -1,0 +1,44 @@
+import { PhraseSet } from '../PhraseSet';
+
+export const NEGATIONS = new PhraseSet('not, never, no, nothing, none, without, zero, hardly, barely, neither, nor');
+
+/** Phrases that contain a negation or a problem word but report no problem. */
+export const HARMLESS_PHRASES = new PhraseSet(`
+  not too|so|half|that|look? bad|shabby, not get|do|have? much|long, not a lot, not a big deal,
+  not <adverb>? need|matter|mind|care|bother*|worried|notice|tell, not have to, not take long,
+  not even? see|feel it|the, not be happier, not wait|believe|complain, not perfect but, never done|tried|used|made,
+  dry|test run, broke|broken down|in, broke the edges|corners, knocked back|down|together|up|out,
+  knocked it|them back|down, dropped it|them? in|off, snapped a? chalk, snapped together|into|in, lost wax|track,
+  keep+|kept going|working, problem solved, <noun> is|are|has|have <adverb>? gone $, stopped <gerund>,
+  stopped for|there|at, rough cut|turned|shape*|sand*|out, loose tenon+,
+  dead flat|straight|square|on|level|true|center|centre, came off <adverb>? clean|cleanly|easily|nicely|fine,
+  off the needles|loom, wrong side+ together|facing,
+`);
+
+export const SUCCESS_CUES = new PhraseSet(`
+  good, great, fine, nice, nicely, lovely, beautiful, beautifully, gorgeous, perfect, perfectly, brilliant, amazing,
+  excellent, fantastic, okay, ok, alright, well, better, best, happy, pleased, love*, clean, cleanly, smooth, smoothly,
+  crisp, neat, solid, snug, flush, square, straight, level, true, even, evenly, flat, easy, easily, spot on, bang on,
+  a treat|dream|charm, first time|try|go, done, finished, complete, sorted, fixed, worth it, works, worked, fits, holds,
+  held, helped, survived, there $, luckily, thankfully, will do, properly, quiet,
+`);
+
+/** Verbs that report no problem when a workpiece is their subject. */
+export const NEUTRAL_VERBS = new PhraseSet(`
+  go*, went, gone, come*, came, take*, took, taken, look*, seem*, feel*, felt, sound*, smell*, arrive*, get*, got, have,
+  had, be, did, dry*, cure*, cool*, sit*, sat, stand*, stay*, run*, work*, hold*, help*, match*, say*, said, call*,
+  mean*, give*, gave, start*, boot*, light*, pass*, read*, reach*, hit, slide*, slid, move*, open*, grow*, see, rest*,
+  wait*, show*, happen*, need*, want*, germinate*, sprout*, settle*, behave*, follow*, left, brought,
+`);
+
+/** Openings of a clause that states an aim or a condition, not an event: "so it won't slip". */
+export const PURPOSE_CLAUSES = new PhraseSet(`
+  so that <pronoun>|<subjectPronoun>|<determiner>, so it|they|nothing does|do|will|would|can,
+  so the <noun> does|do|will|would|can not, so i|we can|could|do|would, if, unless, whether,
+`);
+
+/** Phrases which imply that the clause before them stated a problem. */
+export const REWORK_CUES = new PhraseSet(`
+  had to, redid, redo, again, over $, replace*, swap*, unpick*, frog*, rip*, scrapped, binned, recut, remade, remake,
+  shim*, strip*, reglue*, reprint*, resolder*, reflow*, fix*, patch*,
+`);

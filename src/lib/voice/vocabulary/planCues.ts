@@ -1,0 +1,44 @@
+import { PhraseSet } from '../PhraseSet';
+
+/** Phrases that state an intention or a need. */
+export const PLAN_CUES = new PhraseSet(`
+  need+, want+, wanna, gotta, gonna, have|has|got to <adverb>? <baseVerb>, ought to, going to <adverb>? <baseVerb>,
+  will, shall, should, must, might, may, lets, would like|love|better, better <baseVerb>,
+  i|we could <adverb>? <baseVerb>, could do with, could use|try, then|now i|we can,
+  plan+|planning|hoping|hope|intend|aim|aiming to|on|is|for, idea|goal|aim is, thinking of|about, tempted to,
+  time to <baseVerb>, remember, remind me, reminder, not forget, note to self, make sure, be sure to, todo, to do list,
+  shopping list, on the|my list, still got|have, yet to, worth <gerund>, next step+|job+|thing|task+|stage|move,
+  job|one for another|later|tomorrow|next, ready for|to, then it is, all that is left, what is left,
+  last thing|job|step is, only thing left, waiting for|on, on order,
+`);
+
+/** Phrases that contain a plan cue but refer to the past, deny a need or only predict. */
+export const FALSE_PLAN_CUES = new PhraseSet(`
+  should|must|might|may|could not? have <participle>|had, must be, not|no|never <adverb>? need+|want, not have to,
+  not going to, not gonna, will not|never, was|were going|hoping|planning to, was|were gonna, nobody|one will,
+  that|it will do $, will|should|might|may <adverb>? be fine|okay|ok|alright|enough|plenty|good|strong|hidden,
+  will|should hold|last|show|notice, we will see, not remember, should $, should be $, than it should, i want|need $,
+  must say|admit, wants to curl|twist|lift|roll|pull|wander,
+`);
+
+/** Predicates that mark their subject as outstanding: "decals still to do". */
+export const PLAN_PREDICATES = new PhraseSet(`
+  still|left to <baseVerb>, to go|do|come|finish $, remain+ $, remain+ to, is|are|comes|come next, can wait,
+`);
+
+export const FUTURE_TIMES = new PhraseSet(`
+  tomorrow morning|afternoon|evening|night?, next time|session|week|weekend|month|visit|up?, after that|this,
+  at some point,
+`);
+
+/** Times that are in the future unless the clause is in the past tense. */
+export const CALENDAR_TIMES = new PhraseSet(`
+  monday, tuesday, wednesday, thursday, friday, saturday, sunday, weekend, later, soon, eventually, in the morning,
+`);
+
+/** Whole clauses that announce a plan or a problem in the next clause. */
+export const HEADINGS = new PhraseSet(`
+  tomorrow, next time|session|week|weekend|up|step+|job+|thing?, for next time|session, for tomorrow, after that|this,
+  to do list?, todo, still to do, note to self, reminder, shopping list, plan, the plan, problem+, issue+,
+  one|only|two|small|big|main problem+|issue+|snag+, the only|one|main problem|issue|snag, bad news,
+`);
