@@ -3,7 +3,9 @@ import { MAX_FREE_ACTIVE_PROJECTS } from './limits';
 import { getProjectsByRecentUse } from './projects';
 import type { Project } from './records';
 
-export type ProFeature = 'unlimitedProjects' | 'voiceCapture' | 'report' | 'advancedSearch';
+/** The features that need an active entitlement. Everything else is free. */
+export const PRO_FEATURES = ['unlimitedProjects', 'voiceCapture', 'report', 'advancedSearch'] as const;
+export type ProFeature = (typeof PRO_FEATURES)[number];
 
 /** Only a `writable` project accepts new sessions. */
 export type ProjectAccess = 'writable' | 'readOnly' | 'archived';
