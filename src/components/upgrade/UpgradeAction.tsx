@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsPro } from '../../hooks/useIsPro';
+import { formatRenewalTerms } from '../../lib/billing/planTexts';
+import type { UpgradeStore } from '../../store/upgradeStore';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+const FAILURE_MESSAGE = 'The purchase didn’t go through. Try again, or restore purchases if you were charged.';
+
+function PurchaseError() {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE), []);
+  return (
+    <View className="rounded-photo bg-danger-tint px-3 py-2">
+      <Text role="alert" variant="chip" color="danger" className="text-center">
+        {FAILURE_MESSAGE}
+      </Text>
+    </View>
+  );
+}
+
+/** The main button for the current state. A purchase button always has its renewal terms beneath it. */
+export function UpgradeAction({ upgradeStore }: { upgradeStore: UpgradeStore }) {
+  const { isLoading, selectedPlan, purchaseStatus } = useStore(upgradeStore.state);
+  const isPro = useIsPro();
+  const goBack = useGoBack();
+
+  if (isPro || purchaseStatus === 'pending') return <Button label="Done" onPress={goBack} />;
+  // The margin reserves the height of the renewal terms, so that the button does not move when they appear.
+  if (isLoading) return <Button label="Loading plans" isBusy className="mb-11" />;
+  if (selectedPlan === null) return <Button label="Try again" onPress={upgradeStore.loadPlans} />;
+
+  const isPurchasing = purchaseStatus === 'purchasing';
+  const purchaseLabel = selectedPlan.trialDayCount === null ? 'Subscribe' : 'Start free trial';
+  return (
+    <View className="gap-2">
+      {purchaseStatus === 'failed' && <PurchaseError />}
+      <Button
+        label={isPurchasing ? 'Confirming purchase' : purchaseLabel}
+        isBusy={isPurchasing}
+        onPress={upgradeStore.purchaseSelectedPlan}
+      />
+      <Text variant="meta" color="muted" className="max-w-[300px] self-center text-center">
+        {formatRenewalTerms(selectedPlan)} Your records stay yours either way.
+      </Text>
+    </View>
+  );
+}
