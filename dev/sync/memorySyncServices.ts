@@ -1,5 +1,11 @@
-import type { SyncServices } from '../../src/services/SyncServices';
+import { createControlledSyncServices } from './controlledSyncServices';
+import { createMemoryBackend } from './memoryBackend';
+import { createMemoryServer } from './memoryServer';
+import { createSyncControls } from './syncControls';
 
-export function createMemorySyncServices(): SyncServices {
-  return {};
+/** Devices that are given the same `syncServer` sync with each other. */
+export function createMemorySyncServices(syncServer = createMemoryServer()) {
+  const syncControls = createSyncControls();
+  const backend = createMemoryBackend(syncServer, syncControls);
+  return { ...createControlledSyncServices(syncControls, async () => backend), syncControls, syncServer };
 }

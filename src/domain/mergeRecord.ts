@@ -1,4 +1,11 @@
-import { getPhotoPath, type CollectionName, type RecordTypes, type SharedRecord, type TransferState } from './records';
+import {
+  getPhotoPath,
+  type CollectionName,
+  type JournalRecord,
+  type RecordTypes,
+  type SharedRecord,
+  type TransferState,
+} from './records';
 
 interface DeviceOnlyFields {
   uploadState?: TransferState;
@@ -10,8 +17,8 @@ interface DeviceOnlyFields {
 export function getSharedRecord<Name extends CollectionName>(
   record: RecordTypes[Name] & DeviceOnlyFields,
 ): SharedRecord<Name> {
-  const { uploadState, localUri, syncState, ...sharedFields } = record;
-  return sharedFields as unknown as SharedRecord<Name>;
+  const { uploadState, localUri, syncState, ...sharedFields }: JournalRecord & DeviceOnlyFields = record;
+  return sharedFields;
 }
 
 /**

@@ -3,12 +3,14 @@ import { useStore } from 'zustand';
 import type { SectionProps } from './sectionProps';
 import { getFieldError } from '../../domain/fieldSchemas';
 import { MAX_LENGTH } from '../../domain/limits';
+import { ReplacedNotesBanner } from '../sync/ReplacedNotesBanner';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 export function NotesSection({ form, isReadOnly }: SectionProps) {
   const notes = useStore(form.state, ({ values }) => values.session.notes);
+  const replacedLines = useStore(form.state, (state) => state.replacedLines);
   if (isReadOnly && notes === '') return null;
 
   return (
@@ -28,6 +30,13 @@ export function NotesSection({ form, isReadOnly }: SectionProps) {
           characterLimit={MAX_LENGTH.notes}
           inputClassName="!min-h-[112px]"
           onChangeText={(text) => form.updateSession({ notes: text })}
+        />
+      )}
+      {!isReadOnly && replacedLines.length > 0 && (
+        <ReplacedNotesBanner
+          lines={replacedLines}
+          onAddBack={form.restoreReplacedLines}
+          onDismiss={form.dismissReplacedLines}
         />
       )}
     </Section>

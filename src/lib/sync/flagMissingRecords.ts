@@ -1,0 +1,33 @@
+import { createRecordSet, scanJournal, writeByShard, type RecordEntry } from './batching';
+import type { SyncContext } from './syncContext';
+import type { Journal } from '../../domain/journal';
+import { mapRecords } from '../../domain/records';
+
+function isVisible(journal: Journal, { name, record }: RecordEntry): boolean {
+  if (name === 'projects') return journal.getProject(record.id) !== undefined;
+  if (name === 'sessions') return journal.getSession(record.id) !== undefined;
+  return record.deletedAt === null;
+}
+
+/** Flags for upload the visible records whose id is not in `serverIds`. Absence from the server never deletes. */
+export async function flagMissingRecords(
+  { local, stopSignal }: SyncContext,
+  serverIds: ReadonlySet<string>,
+): Promise<void> {
+  const journal = local.getJournal();
+  const missingEntries: RecordEntry[] = [];
+  await scanJournal(journal, (entry) => {
+    const { id, uploadState } = entry.record;
+    if (uploadState === 'synced' && !serverIds.has(id) && isVisible(journal, entry)) missingEntries.push(entry);
+  });
+
+  await writeByShard(missingEntries, (entries) => {
+    // Each record is read again, because the user may have edited it since the scan.
+    const changes = mapRecords(createRecordSet(entries), (name, record) => ({
+      ...(journal.getRecord(name, record.id) ?? record),
+      uploadState: 'pending',
+    }));
+    if (!stopSignal.aborted) local.applyChanges(changes);
+    return local.flushWrites();
+  });
+}

@@ -1,0 +1,55 @@
+import type { CoreStores } from './coreStores';
+import type { RecordingStore } from './recordingStore';
+import { createReplacedNotesStore } from './replacedNotesStore';
+import { isTimerRunning } from '../domain/timer';
+import { createSessionVersions, type StoredSessionVersions } from '../lib/sync/sessionVersions';
+import { EMPTY_CHECKPOINT, type LocalJournal } from '../lib/sync/syncContext';
+import { startSyncEngine, type SyncEngine } from '../lib/sync/syncEngine';
+import type { EngineStatus } from '../lib/sync/syncStatus';
+import type { RemoteJournal } from '../services/RemoteJournal';
+import type { Unsubscribe } from '../services/System';
+
+export type SyncEngineHost = ReturnType<typeof createSyncEngineHost>;
+
+/** Connects the sync engine to the stores, and owns the device state that outlives one engine. */
+export function createSyncEngineHost(stores: CoreStores, recordingStore: RecordingStore) {
+  const { services, storageStore, journalStore, photoFileStore } = stores;
+  const checkpoint = storageStore.createDeviceState('syncCheckpoint', EMPTY_CHECKPOINT);
+  const replacedNotes = createReplacedNotesStore(storageStore);
+  const sessionVersions = createSessionVersions(
+    storageStore.createDeviceState<StoredSessionVersions>('sessionVersions', { entries: [] }),
+  );
+
+  const local: LocalJournal = {
+    getJournal: journalStore.getJournal,
+    applyChanges: journalStore.applyChanges,
+    onChange: (listener) => journalStore.state.subscribe(({ lastChanges }) => listener(lastChanges)),
+    flushWrites: storageStore.flushWrites,
+    getRunningSessionId: () => recordingStore.getRecordings().find(({ timer }) => isTimerRunning(timer))?.sessionId,
+    addReplacedNotes: replacedNotes.addLines,
+    schedulePhotoRemoval: photoFileStore.scheduleRemoval,
+    notifyFilesChanged: photoFileStore.notifyFilesChanged,
+  };
+
+  /** Runs without an engine too, since an edit made while signed out can conflict after the next sign-in. */
+  function startVersionTracking(): Unsubscribe {
+    for (const session of local.getJournal().getRecords('sessions')) sessionVersions.trackSession(session);
+    return local.onChange(({ sessions }) => sessions?.forEach(sessionVersions.trackSession));
+  }
+
+  function startEngine(
+    remote: RemoteJournal,
+    stopSignal: AbortSignal,
+    onStatusChange: (status: EngineStatus) => void,
+  ): SyncEngine {
+    const engine = startSyncEngine(
+      { services, remote, local, checkpoint, sessionVersions, stopSignal },
+      onStatusChange,
+    );
+    // Pausing the timer releases the draft's deferred duration.
+    stopSignal.addEventListener('abort', recordingStore.state.subscribe(engine.pushChanges));
+    return engine;
+  }
+
+  return { checkpoint, replacedNotes, startVersionTracking, startEngine };
+}
