@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../services/FileStore';
 
@@ -18,6 +18,10 @@ export function createFileStore(rootDirectory: Directory): FileStore {
   return {
     getUri: (path) => getFile(path).uri,
     hasFile: (path) => getFile(path).exists,
+    getByteCount: (path) => getFile(path).size,
+    getFreeByteCount: async () => Paths.availableDiskSpace,
+    copyFile: async (sourceUri, path) =>
+      new File(sourceUri).copy(getFileWithParentDirectory(path), { overwrite: true }),
     moveFile: async (sourceUri, path) =>
       new File(sourceUri).move(getFileWithParentDirectory(path), { overwrite: true }),
     readBytes: (path) => getFile(path).bytes(),
@@ -25,6 +29,25 @@ export function createFileStore(rootDirectory: Directory): FileStore {
       const partialFile = getFileWithParentDirectory(`${path}.partial`);
       await partialFile.write(bytes);
       await partialFile.move(getFile(path), { overwrite: true });
+    },
+    async openReader(path) {
+      const file = getFile(path);
+      const handle = file.open(FileMode.ReadOnly);
+      return {
+        byteCount: file.size,
+        async readRange(offset, length) {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        },
+        closeFile: async () => handle.close(),
+      };
+    },
+    async openAppender(path) {
+      const file = getFileWithParentDirectory(path);
+      // iOS cannot open a handle on a file that does not exist.
+      file.create({ overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      return { appendBytes: (bytes) => handle.writeBytes(bytes), closeFile: async () => handle.close() };
     },
     removeFile: (path) => removeEntry(getFile(path)),
     removeDirectory: (path) => removeEntry(new Directory(rootDirectory, path)),
