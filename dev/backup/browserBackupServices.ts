@@ -1,5 +1,2 @@
-import type { BackupServices } from '../../src/services/BackupServices';
-
-export function createBrowserBackupServices(): BackupServices {
-  return {};
-}
+// expo-document-picker and expo-crypto both run in a browser.
+export { createPhoneBackupServices as createBrowserBackupServices } from '../../src/platform/backup/phoneBackupServices';

@@ -1,6 +1,92 @@
 import type { CoreStores } from './coreStores';
+import { startPeriodicTask } from './periodicTask';
+import type { Photo } from '../domain/records';
+import { DAY_MS, HOUR_MS } from '../domain/time';
 import type { Unsubscribe } from '../services/System';
 
-export function createBackupStore(_stores: CoreStores) {
-  return { startCleanup: (): Unsubscribe => () => undefined };
+const WORK_DIRECTORY = 'backup-work';
+const SHARED_DIRECTORY = 'backup-shared';
+
+/** On Android the receiving app reads the file after the share sheet has closed, and may wait for Wi-Fi to do so. */
+const SHARED_FILE_RETENTION_MS = DAY_MS;
+/** Applies instead when a new export needs the space. */
+const MIN_SHARED_FILE_RETENTION_MS = HOUR_MS;
+
+interface BackupState {
+  exportedAt: number | null;
+  /** The `getPhotoKey` values of the exported photos, separated by spaces. */
+  exportedPhotoKeys: string;
+  sharedFiles: { path: string; sharedAt: number }[];
+}
+
+/** The last 48 bits of the id. Whole ids would reach Android's 2 MB limit on a stored value at 50,000 photos. */
+const getPhotoKey = (photo: Photo) => photo.id.slice(-12);
+
+/** Remembers what was exported, and owns the backup files in the cache directory. */
+export function createBackupStore({ services, storageStore, journalStore }: CoreStores) {
+  const { cacheFiles, getCurrentTime } = services;
+  const state = storageStore.createDeviceState<BackupState>('backup', {
+    exportedAt: null,
+    exportedPhotoKeys: '',
+    sharedFiles: [],
+  });
+
+  // Cached because Settings stays mounted, and asks again after every change to the journal.
+  let unexportedPhotoCount: number | null = null;
+  journalStore.state.subscribe(({ lastChanges }) => {
+    if (lastChanges.photos?.length) unexportedPhotoCount = null;
+  });
+
+  const getExportedKeys = () => state.getState().exportedPhotoKeys.split(' ');
+  const getLiveKeys = () =>
+    [...journalStore.getJournal().getRecords('photos')].filter((photo) => photo.deletedAt === null).map(getPhotoKey);
+
+  function countUnexportedPhotos(): number {
+    if (unexportedPhotoCount === null) {
+      const exportedKeys = new Set(getExportedKeys());
+      unexportedPhotoCount = getLiveKeys().filter((key) => !exportedKeys.has(key)).length;
+    }
+    return unexportedPhotoCount;
+  }
+
+  /** Adds `photos` to those exported before, since a large journal is exported in parts. */
+  function recordExport(photos: readonly Photo[]): void {
+    const exportedKeys = new Set([...getExportedKeys(), ...photos.map(getPhotoKey)]);
+    const liveExportedKeys = getLiveKeys().filter((key) => exportedKeys.has(key));
+    unexportedPhotoCount = null;
+    state.setState({ exportedAt: getCurrentTime(), exportedPhotoKeys: liveExportedKeys.join(' ') });
+  }
+
+  /** Starts or restarts the retention period of the shared file named `fileName`. Returns its path in `cacheFiles`. */
+  function retainSharedFile(fileName: string): string {
+    const path = `${SHARED_DIRECTORY}/${fileName}`;
+    const otherFiles = state.getState().sharedFiles.filter((file) => file.path !== path);
+    state.setState({ sharedFiles: [...otherFiles, { path, sharedAt: getCurrentTime() }] });
+    return path;
+  }
+
+  async function removeSharedFiles(minAgeMs: number): Promise<void> {
+    const expiredFiles = state.getState().sharedFiles.filter(({ sharedAt }) => getCurrentTime() - sharedAt >= minAgeMs);
+    for (const expiredFile of expiredFiles) {
+      await cacheFiles.removeFile(expiredFile.path);
+      state.setState(({ sharedFiles }) => ({ sharedFiles: sharedFiles.filter((file) => file !== expiredFile) }));
+    }
+  }
+
+  /** Removes the files of interrupted work, and expired shared files. A failed removal is repeated later. */
+  function startCleanup(): Unsubscribe {
+    void Promise.allSettled([cacheFiles.removeDirectory(WORK_DIRECTORY)]);
+    const removeExpiredFiles = () => void Promise.allSettled([removeSharedFiles(SHARED_FILE_RETENTION_MS)]);
+    return startPeriodicTask(services.system, HOUR_MS, removeExpiredFiles);
+  }
+
+  return {
+    state,
+    countUnexportedPhotos,
+    recordExport,
+    createWorkPath: () => `${WORK_DIRECTORY}/${services.createId()}`,
+    retainSharedFile,
+    reclaimSharedFiles: () => removeSharedFiles(MIN_SHARED_FILE_RETENTION_MS),
+    startCleanup,
+  };
 }

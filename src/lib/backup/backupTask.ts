@@ -1,0 +1,64 @@
+import { splitIntoChunks } from '../../domain/collections';
+import { formatInteger } from '../../domain/text';
+
+export interface Progress {
+  /** User-facing text. */
+  label: string;
+  /** In [0, 1]. */
+  fraction: number;
+}
+
+/** Passed to long-running work, which rejects soon after `signal` is aborted. */
+export interface BackupTask {
+  signal: AbortSignal;
+  reportProgress(progress: Progress): void;
+}
+
+/** Small enough that validating one batch of records takes about a frame. */
+const RECORD_BATCH_SIZE = 200;
+/** For work that makes a synchronous file system call per item. */
+export const FILE_BATCH_SIZE = 50;
+
+/** Uses a timer, because React Native runs promises and `setImmediate` as microtasks, ahead of touches and rendering. */
+async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  signal.throwIfAborted();
+}
+
+/** Maps `items`, yielding to the event loop between batches. */
+export async function mapInBatches<Item, Result>(
+  items: readonly Item[],
+  signal: AbortSignal,
+  mapItem: (item: Item) => Result,
+  batchSize = RECORD_BATCH_SIZE,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const batch of splitIntoChunks(items, batchSize)) {
+    if (results.length > 0) await yieldToEventLoop(signal);
+    results.push(...batch.map((item) => mapItem(item)));
+  }
+  return results;
+}
+
+/** Returns a task whose progress covers [`startFraction`, `endFraction`] of `task`. */
+export function createSubtask(task: BackupTask, startFraction: number, endFraction: number): BackupTask {
+  return {
+    signal: task.signal,
+    reportProgress: ({ label, fraction }) =>
+      task.reportProgress({ label, fraction: startFraction + fraction * (endFraction - startFraction) }),
+  };
+}
+
+/** Visits one photo at a time, reporting "Photo 41 of 300". */
+export async function forEachPhoto<Item>(
+  photos: readonly Item[],
+  task: BackupTask,
+  visitPhoto: (photo: Item) => Promise<unknown>,
+): Promise<void> {
+  for (const [index, photo] of photos.entries()) {
+    const label = `Photo ${formatInteger(index + 1)} of ${formatInteger(photos.length)}`;
+    task.reportProgress({ label, fraction: index / photos.length });
+    await visitPhoto(photo);
+    task.signal.throwIfAborted();
+  }
+}
