@@ -1,0 +1,98 @@
+import FileZipIcon from '@hugeicons/core-free-icons/FileZipIcon';
+import { View } from 'react-native';
+
+import { formatCount, formatInteger } from '../../domain/text';
+import { EXPORT_LIMITS } from '../../lib/backup/backupFormat';
+import { isWithinExportLimits, sumExportSizes, type ExportSize } from '../../lib/backup/exportContents';
+import { formatByteCount } from '../../lib/backup/formatByteCount';
+import type { ProjectChoice } from '../../store/backupExportStore';
+import { ProjectCover } from '../projects/ProjectCover';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Header } from '../ui/Header';
+import { ListGroup } from '../ui/ListGroup';
+import { Screen, ScreenFooter } from '../ui/Screen';
+import { ScreenList } from '../ui/ScreenList';
+import { Text } from '../ui/Text';
+
+const MAX_SIZE_TEXT = formatByteCount(EXPORT_LIMITS.byteCount);
+
+interface ExportProjectPickerProps {
+  choices: readonly ProjectChoice[];
+  onToggle: (projectId: string) => void;
+  onExport: () => void;
+}
+
+function PartsBanner() {
+  return (
+    <View className="px-4 pb-3 pt-1">
+      <Banner
+        icon={FileZipIcon}
+        tone="accent"
+        title="Too much for one backup"
+        message={`One file holds up to ${MAX_SIZE_TEXT} and ${formatInteger(EXPORT_LIMITS.photoCount)} photos. Choose some projects now, and export the rest next.`}
+      />
+    </View>
+  );
+}
+
+function ProjectChoiceRow({ choice, onPress }: { choice: ProjectChoice; onPress: () => void }) {
+  const { project, size, isSelected, isExported } = choice;
+  const sizeText = `${formatCount(size.photoFileCount, 'photo')} · ${formatByteCount(size.estimatedByteCount)}`;
+  return (
+    <View className="px-4 pb-2">
+      <ListGroup>
+        <ChoiceRow
+          role="checkbox"
+          isChecked={isSelected}
+          title={project.title}
+          subtitle={isExported ? `Exported · ${sizeText}` : sizeText}
+          leading={<ProjectCover project={project} />}
+          onPress={onPress}
+        />
+      </ListGroup>
+    </View>
+  );
+}
+
+function getSelectionText(size: ExportSize): string {
+  if (size.projectCount === 0) return 'Choose at least one project';
+  const sizeText = `${formatCount(size.projectCount, 'project')} · ${formatByteCount(size.estimatedByteCount)}`;
+  if (isWithinExportLimits(size)) return `${sizeText} of ${MAX_SIZE_TEXT}`;
+  return size.projectCount === 1
+    ? 'This project is too big for one file. Move some of its sessions to another project.'
+    : `${sizeText} is too much for one file`;
+}
+
+function SelectionFooter({ choices, onExport }: Omit<ExportProjectPickerProps, 'onToggle'>) {
+  const size = sumExportSizes(choices.filter((choice) => choice.isSelected).map((choice) => choice.size));
+  const isWithinLimits = isWithinExportLimits(size);
+
+  return (
+    <ScreenFooter>
+      <View className="flex-1 gap-2">
+        <Text variant="chip" color={isWithinLimits ? 'secondary' : 'danger'} aria-live="polite" className="text-center">
+          {getSelectionText(size)}
+        </Text>
+        <Button label="Export" disabled={size.projectCount === 0 || !isWithinLimits} onPress={onExport} />
+      </View>
+    </ScreenFooter>
+  );
+}
+
+/** Selects the projects of one part of a journal that exceeds the limits of a backup. */
+export function ExportProjectPicker({ choices, onToggle, onExport }: ExportProjectPickerProps) {
+  return (
+    <Screen
+      header={<Header title="Export backup" />}
+      footer={<SelectionFooter choices={choices} onExport={onExport} />}
+    >
+      <ScreenList
+        data={choices.map((choice) => ({ key: choice.project.id, type: 'project', choice }))}
+        ListHeaderComponent={PartsBanner}
+        renderItem={({ item }) => <ProjectChoiceRow choice={item.choice} onPress={() => onToggle(item.key)} />}
+      />
+    </Screen>
+  );
+}
