@@ -1,0 +1,5 @@
+import type { SearchStore } from '../../store/searchStore';
+
+export interface SearchProps {
+  search: SearchStore;
+}

@@ -1,0 +1,7 @@
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { Entry } from '../../lib/search/searchIndex';
+
+/** Returns the project and date of a result: "Walnut desk riser · 3 Nov". */
+export function useContextLabel({ context }: Entry): string {
+  return `${context.project.title} · ${useDateFormatter().formatDate(context.localTime)}`;
+}
