@@ -85,8 +85,14 @@ export class PhraseSet {
     return tokens.some((_, index) => this.matchesAt(tokens, index));
   }
 
+  /** Returns the token count of the longest phrase that ends `tokens`, or 0. */
+  getEndMatchLength(tokens: readonly Token[]): number {
+    const startIndex = tokens.findIndex((_, index) => this.getMatchLength(tokens, index) === tokens.length - index);
+    return startIndex === -1 ? 0 : tokens.length - startIndex;
+  }
+
   matchesEnd(tokens: readonly Token[]): boolean {
-    return tokens.some((_, index) => this.getMatchLength(tokens, index) === tokens.length - index);
+    return this.getEndMatchLength(tokens) > 0;
   }
 
   hasToken(token: Token | undefined): boolean {

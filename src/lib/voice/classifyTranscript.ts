@@ -1,8 +1,11 @@
 import type { Category } from './clause';
 import { extractMaterials, type SpokenMaterial } from './extractMaterials';
 import { formatTokens } from './formatTokens';
+import { isEnglish } from './isEnglish';
 import { mergeClauses } from './mergeClauses';
-import { parseTranscript } from './parseTranscript';
+import { parseClauses } from './parseClauses';
+import { tokenize } from './tokenize';
+import { collapseWhitespace } from '../../domain/text';
 
 export type { SpokenMaterial };
 
@@ -15,7 +18,10 @@ export interface ClassifiedTranscript {
 
 /** Sorts English speech into four lists, each in spoken order. Speech that fits no other list is work. */
 export function classifyTranscript(transcript: string, knownMaterialNames: string[]): ClassifiedTranscript {
-  const items = mergeClauses(parseTranscript(transcript));
+  const tokens = tokenize(transcript);
+  if (!isEnglish(tokens)) return { work: [collapseWhitespace(transcript)], materials: [], issues: [], nextSteps: [] };
+
+  const items = mergeClauses(parseClauses(tokens));
   const formatItems = (category: Category) =>
     items.filter((item) => item.category === category).map((item) => formatTokens(item.tokens));
 

@@ -1,5 +1,6 @@
-import { hasTag, hasWord, isFiniteVerb, type Punctuation, type Token } from './token';
-import { LINK_WORDS, OPENING_FILLERS } from './vocabulary/grammar';
+import { isCraftVerb } from './lexicon';
+import { hasTag, hasWord, isFiniteVerb, type Token } from './token';
+import { HEDGES, LINK_WORDS, OPENING_FILLERS } from './vocabulary/grammar';
 
 export type Category = 'work' | 'issues' | 'nextSteps';
 
@@ -18,16 +19,22 @@ export interface Clause {
   tokens: Token[];
   /** `tokens` without opening conjunctions and fillers. */
   body: Token[];
-  precedingPunctuation: Punctuation;
+  isSentenceStart: boolean;
   link: Link;
   form: ClauseForm;
   /** The verb that carries the meaning: "glued" in "it has been glued". */
   mainVerb: Token | undefined;
-  /** True if the subject is "I" or "we", or is omitted. */
-  hasSpeakerSubject: boolean;
+  /** `speaker` is "I" or "we". An omitted subject also stands for the speaker. */
+  subject: 'omitted' | 'speaker' | 'other';
+}
+
+export interface ClassifiedClause extends Clause {
+  category: Category;
 }
 
 function isOpeningWord(tokens: readonly Token[], index: number): boolean {
+  // "Then it's the hem" needs its first word.
+  if (hasWord(tokens[index], 'then')) return !(hasWord(tokens[index + 1], 'it') && hasWord(tokens[index + 2], 'is'));
   if (hasTag(tokens[index], 'conjunction')) return true;
   // "Right" is a filler in "right, so" but not in "right sleeve".
   const isModifier = hasWord(tokens[index], 'right', 'well') && tokens[index]?.punctuation === 'none';
@@ -53,21 +60,33 @@ function findMainVerb(predicate: readonly Token[]): Token | undefined {
   return hasTag(complement, 'participle', 'gerund', 'baseVerb') ? complement : predicate[0];
 }
 
-function getForm(verb: Token | undefined, mainVerb: Token | undefined, hasSpeakerSubject: boolean): ClauseForm {
-  if (verb === undefined) return 'fragment';
-  if (verb.tag === 'baseVerb') return 'command';
-  const isPast = verb.tag === 'pastVerb' || (hasWord(verb, 'have', 'had', 'was', 'were') && mainVerb !== verb);
-  return hasSpeakerSubject && isPast ? 'action' : 'statement';
+function getSubject(tokensBeforeVerb: readonly Token[]): Clause['subject'] {
+  const lastToken = tokensBeforeVerb.findLast((token) => !hasTag(token, 'adverb', 'time', 'particle'));
+  if (lastToken === undefined) return 'omitted';
+  return hasWord(lastToken, 'i', 'we') ? 'speaker' : 'other';
 }
 
-export function createClause(tokens: Token[], precedingPunctuation: Punctuation): Clause {
+function getForm(verb: Token | undefined, mainVerb: Token | undefined, subject: Clause['subject']): ClauseForm {
+  if (verb === undefined) return 'fragment';
+  const isProhibition =
+    verb.word === 'do' &&
+    subject === 'omitted' &&
+    (isCraftVerb(mainVerb) || hasWord(mainVerb, 'touch', 'move', 'rush'));
+  if (verb.tag === 'baseVerb' || isProhibition) return 'command';
+  const isPast = verb.tag === 'pastVerb' || (hasWord(verb, 'have', 'had', 'was', 'were') && mainVerb !== verb);
+  return subject !== 'other' && isPast ? 'action' : 'statement';
+}
+
+export function createClause(tokens: Token[], isSentenceStart: boolean): Clause {
   const body = removeOpeningWords(tokens);
+  const hedgeLength = HEDGES.getMatchLength(body, 0);
   const verbIndex = body.findIndex(
-    (token, index) => isFiniteVerb(token) || (token.tag === 'baseVerb' && !hasWord(body[index - 1], 'to')),
+    (token, index) =>
+      index >= hedgeLength && (isFiniteVerb(token) || (token.tag === 'baseVerb' && !hasWord(body[index - 1], 'to'))),
   );
-  const subject = body.slice(0, Math.max(0, verbIndex)).findLast((token) => !hasTag(token, 'adverb', 'time'));
-  const hasSpeakerSubject = subject === undefined || hasWord(subject, 'i', 'we');
+  const isThirdPerson = isFiniteVerb(body[verbIndex]) && /[^a]s$/.test(body[verbIndex]?.word ?? '');
+  const subject = isThirdPerson ? 'other' : getSubject(body.slice(hedgeLength, Math.max(0, verbIndex)));
   const mainVerb = verbIndex === -1 ? undefined : findMainVerb(body.slice(verbIndex));
-  const form = getForm(body[verbIndex], mainVerb, hasSpeakerSubject);
-  return { tokens, body, precedingPunctuation, link: getLink(tokens, body), form, mainVerb, hasSpeakerSubject };
+  const form = getForm(body[verbIndex], mainVerb, subject);
+  return { tokens, body, isSentenceStart, link: getLink(tokens, body), form, mainVerb, subject };
 }

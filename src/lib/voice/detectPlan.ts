@@ -1,5 +1,5 @@
 import type { Clause } from './clause';
-import { hasTag, hasWord } from './token';
+import { hasTag, hasWord, type Token } from './token';
 import { INVARIANT_VERBS } from './vocabulary/grammar';
 import { CALENDAR_TIMES, FALSE_PLAN_CUES, FUTURE_TIMES, PLAN_CUES, PLAN_PREDICATES } from './vocabulary/planCues';
 
@@ -10,7 +10,7 @@ export function isPastTense({ body }: Clause): boolean {
   );
 }
 
-function hasPlanCue({ tokens }: Clause): boolean {
+export function hasPlanCue(tokens: readonly Token[]): boolean {
   let index = 0;
   while (index < tokens.length) {
     const falseCueLength = FALSE_PLAN_CUES.getMatchLength(tokens, index);
@@ -20,10 +20,16 @@ function hasPlanCue({ tokens }: Clause): boolean {
   return false;
 }
 
+/** True for "left" in "only the hem left", but not in "on the left". */
+export function hasPlanPredicateAt(tokens: readonly Token[], index: number): boolean {
+  return !hasTag(tokens[index], 'noun', 'adjective') && PLAN_PREDICATES.matchesAt(tokens, index);
+}
+
 /** True if the words of `clause` state an intention, a need or a future time. */
-export function statesPlan(clause: Clause): boolean {
-  if (hasPlanCue(clause)) return true;
-  if (clause.form !== 'action' && PLAN_PREDICATES.matchesAnywhere(clause.body)) return true;
+export function statesPlan(clause: Clause, isFirstClause: boolean): boolean {
+  if (hasPlanCue(clause.tokens)) return true;
+  if (clause.subject !== 'other' && hasWord(clause.body.at(-1), 'yet') && clause.form !== 'fragment') return true;
+  if (clause.form !== 'action' && clause.body.some((_, index) => hasPlanPredicateAt(clause.body, index))) return true;
   if (isPastTense(clause)) return false;
 
   const { body, form, mainVerb } = clause;
@@ -31,7 +37,7 @@ export function statesPlan(clause: Clause): boolean {
     (token, index) =>
       hasTag(token, 'time') && FUTURE_TIMES.matchesAt(body, index) && !hasWord(body[index - 1], 'until', 'till'),
   );
-  // "Saturday" alone can be the day that is being reported, so it needs a verb that is not completed.
-  const hasOpenVerb = form === 'fragment' ? hasTag(body[0], 'gerund') : !hasTag(mainVerb, 'participle', 'auxiliary');
+  // "Saturday" alone can be the day that is being reported, so it needs an open verb or an earlier clause.
+  const hasOpenVerb = form === 'fragment' ? !isFirstClause : !hasTag(mainVerb, 'participle', 'auxiliary');
   return hasFutureTime || (hasOpenVerb && CALENDAR_TIMES.matchesAnywhere(body));
 }

@@ -1,8 +1,15 @@
 import type { Clause } from './clause';
 import { isCraftVerb } from './lexicon';
-import { hasTag, type Token } from './token';
+import { hasTag, hasWord, type Token } from './token';
 import { HARMLESS_PHRASES, NEGATIONS, SUCCESS_CUES } from './vocabulary/outcomeCues';
-import { DISCOVERY_VERBS, MISTAKE_CUES, PROBLEM_EVENTS, PROBLEM_NOUNS, PROBLEM_STATES } from './vocabulary/problemCues';
+import {
+  DAMAGE_VERBS,
+  DISCOVERY_VERBS,
+  MISTAKE_CUES,
+  PROBLEM_EVENTS,
+  PROBLEM_NOUNS,
+  PROBLEM_STATES,
+} from './vocabulary/problemCues';
 
 export type Outcome = 'problem' | 'success' | 'unknown';
 
@@ -15,9 +22,17 @@ function isDeliberateWork({ form, mainVerb, body }: Clause): boolean {
   return form === 'action' && !DISCOVERY_VERBS.hasToken(mainVerb);
 }
 
+/** True for a cue that holds in any clause. A verb must act as one: "cracked the tile", not "the cracked tile". */
+function hasMistakeAt(tokens: readonly Token[], index: number): boolean {
+  const isVerb = hasTag(tokens[index], 'pastVerb', 'participle');
+  return MISTAKE_CUES.matchesAt(tokens, index) || (isVerb && DAMAGE_VERBS.matchesAt(tokens, index));
+}
+
 function hasDefectAt(tokens: readonly Token[], index: number): boolean {
   if (PROBLEM_STATES.matchesAt(tokens, index) || PROBLEM_NOUNS.matchesAt(tokens, index)) return true;
-  return !hasTag(tokens[index], 'noun') && PROBLEM_EVENTS.matchesAt(tokens, index);
+  return (
+    !hasTag(tokens[index], 'noun') && [PROBLEM_EVENTS, DAMAGE_VERBS].some((verbs) => verbs.matchesAt(tokens, index))
+  );
 }
 
 /**
@@ -33,25 +48,26 @@ export function getOutcome(clause: Clause): Outcome {
 
   for (let index = 0; index < body.length; index++) {
     const harmlessLength = HARMLESS_PHRASES.getMatchLength(body, index);
-    const isMistake = MISTAKE_CUES.matchesAt(body, index) && (canStateDefect || !isAttributive(body[index]));
+
     if (harmlessLength > 0) {
       isSuccess = true;
       index += harmlessLength - 1;
-    } else if (isMistake || (canStateDefect && hasDefectAt(body, index))) {
+    } else if (hasMistakeAt(body, index) || (canStateDefect && hasDefectAt(body, index))) {
       if (index - negationIndex > NEGATION_SCOPE_LENGTH) return 'problem';
       isSuccess = true;
       isNegationResolved = true;
     } else if (NEGATIONS.hasToken(body[index])) {
       negationIndex = index;
-      isNegationResolved = !hasTag(body[index], 'adverb');
+      // "No" and the "not" of "oil, not wax" negate a noun, which alone is no problem.
+      isNegationResolved =
+        !hasTag(body[index], 'adverb') ||
+        (!hasTag(body[index - 1], 'auxiliary') &&
+          !hasTag(body[index + 1], 'adjective', 'adverb', 'gerund', 'pastVerb'));
     }
   }
 
-  if (!isNegationResolved) return 'problem';
+  // "Neither one fits".
+  const hasNegatedSubject = clause.form === 'statement' && hasWord(body[0], 'neither', 'none', 'nothing') && !isSuccess;
+  if (!isNegationResolved || hasNegatedSubject) return 'problem';
   return isSuccess || SUCCESS_CUES.matchesAnywhere(body) ? 'success' : 'unknown';
-}
-
-/** True for a verb form that describes a noun: "the cracked tile". */
-function isAttributive(token: Token | undefined): boolean {
-  return token?.tag === 'adjective' && token.word.endsWith('ed');
 }

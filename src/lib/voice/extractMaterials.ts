@@ -1,9 +1,10 @@
 import { findNounPhrases, type NounPhrase } from './findNounPhrases';
 import { formatTokens } from './formatTokens';
-import { getPhraseRole, isMaterial, type PhraseRole } from './isMaterial';
-import { createKnownNameFinder } from './knownNames';
+import { isMaterial } from './isMaterial';
+import { createKnownNameFinder, type KnownNameFinder } from './knownNames';
 import type { Item } from './mergeClauses';
-import { hasWord, type Token } from './token';
+import { getPhraseRole, type PhraseRole, USAGE_ROLES } from './phraseRole';
+import { getPreviousToken, hasTag, hasWord, type Token } from './token';
 import { MATERIALS } from './vocabulary/materials';
 import { WORKPIECE_PARTS } from './vocabulary/nonMaterials';
 import { getMaterialKey } from '../../domain/materials';
@@ -15,19 +16,27 @@ export interface SpokenMaterial {
 }
 
 const MAX_NAME_LENGTH = 6;
+/** On their own, these units measure the workpiece. */
+const DIMENSION_UNITS: (string | null)[] = ['mm', 'cm', 'inch'];
 
 /** Drops the part that is made of the material ("walnut | fronts"), and the first words of an overlong name. */
 function trimName(name: readonly Token[]): Token[] {
-  const hasPartSuffix = name.length > 1 && WORKPIECE_PARTS.hasToken(name.at(-1)) && !MATERIALS.matchesEnd(name);
+  const hasPartSuffix =
+    WORKPIECE_PARTS.hasToken(name.at(-1)) && MATERIALS.matchesEnd(name.slice(0, -1)) && !MATERIALS.matchesEnd(name);
   return (hasPartSuffix ? name.slice(0, -1) : name).slice(-MAX_NAME_LENGTH);
 }
 
-/** True if only a comma or a conjunction separates `phrase` from `previous`. */
+/** True if only a comma or a linking word separates `phrase` from `previous`. */
 function continuesList(tokens: readonly Token[], phrase: NounPhrase, previous: NounPhrase | undefined): boolean {
   if (previous === undefined) return false;
   return tokens
     .slice(previous.endIndex, phrase.startIndex)
-    .every((token) => hasWord(token, 'and', 'or', 'then', 'plus'));
+    .every((token) => hasWord(token, 'and', 'or', 'then', 'plus', 'over', 'up', 'to'));
+}
+
+/** True if the list entry after `separator` shares the `role` of the entry before it. */
+function passesRoleOn(role: PhraseRole, separator: Token | undefined): boolean {
+  return USAGE_ROLES.includes(role) || (role === 'excluded' && hasWord(separator, 'and', 'or'));
 }
 
 /** Keeps one entry for each name and unit, and adds up the quantities of repeated mentions. */
@@ -48,30 +57,48 @@ function mergeMentions(mentions: readonly SpokenMaterial[]): SpokenMaterial[] {
   return [...materialsByKey.values()].flat();
 }
 
+/** Gives a lone amount to the material before it: "laid the laminate in the hall, | nine packs". */
+function attachAmount(material: SpokenMaterial | undefined, { amount }: NounPhrase): void {
+  if (material?.quantity !== null || amount === null || DIMENSION_UNITS.includes(amount.unit)) return;
+  material.quantity = amount.value;
+  material.unit = amount.unit;
+}
+
+function findMentions(item: Item, findKnownName: KnownNameFinder): SpokenMaterial[] {
+  const { tokens } = item;
+  const phrases = findNounPhrases(tokens);
+  const mentions: SpokenMaterial[] = [];
+  let role: PhraseRole = 'free';
+  let knownNameEndIndex = 0;
+  let lastMaterialIndex = -1;
+
+  phrases.forEach((phrase, index) => {
+    if (phrase.nameIndex < knownNameEndIndex) return;
+    const isListed = continuesList(tokens, phrase, phrases[index - 1]);
+    role = getPhraseRole(tokens, phrase, isListed && passesRoleOn(role, tokens[phrase.startIndex - 1]) ? role : 'free');
+    const name = tokens.slice(phrase.nameIndex, phrase.endIndex);
+    if (name.length === 0) {
+      if (!hasTag(getPreviousToken(tokens, phrase.startIndex), 'pastVerb')) attachAmount(mentions.at(-1), phrase);
+      return;
+    }
+
+    const knownName = findKnownName(tokens, phrase);
+    knownNameEndIndex = knownName?.endIndex ?? 0;
+    const followsMaterial = isListed && lastMaterialIndex === index - 1;
+    if (!isMaterial({ item, phrase, name, role, followsMaterial, isKnownName: knownName !== undefined })) return;
+    lastMaterialIndex = index;
+    mentions.push({
+      name: knownName?.name ?? formatTokens(trimName(name)),
+      quantity: phrase.amount?.value ?? null,
+      unit: phrase.amount?.unit ?? null,
+    });
+  });
+  return mentions;
+}
+
 /** Returns the materials that were used, in spoken order. A material that is only planned is not included. */
 export function extractMaterials(items: readonly Item[], knownMaterialNames: readonly string[]): SpokenMaterial[] {
   const findKnownName = createKnownNameFinder(knownMaterialNames);
-  const mentions: SpokenMaterial[] = [];
-
-  for (const item of items.filter(({ category }) => category !== 'nextSteps')) {
-    const { tokens } = item;
-    const phrases = findNounPhrases(tokens);
-    let role: PhraseRole = 'other';
-    let knownNameEndIndex = 0;
-
-    phrases.forEach((phrase, index) => {
-      if (phrase.nameIndex < knownNameEndIndex) return;
-      role = getPhraseRole(tokens, phrase, continuesList(tokens, phrase, phrases[index - 1]) ? role : 'other');
-      const knownName = findKnownName(tokens, phrase);
-      knownNameEndIndex = knownName?.endIndex ?? 0;
-      if (!isMaterial(item, phrase, role, knownName !== undefined)) return;
-
-      mentions.push({
-        name: knownName?.name ?? formatTokens(trimName(tokens.slice(phrase.nameIndex, phrase.endIndex))),
-        quantity: phrase.amount?.value ?? null,
-        unit: phrase.amount?.unit ?? null,
-      });
-    });
-  }
-  return mergeMentions(mentions);
+  const pastItems = items.filter(({ category }) => category !== 'nextSteps');
+  return mergeMentions(pastItems.flatMap((item) => findMentions(item, findKnownName)));
 }

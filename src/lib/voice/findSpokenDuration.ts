@@ -1,8 +1,10 @@
-import type { ClassifiedClause } from './classifyClauses';
-import { parseTranscript } from './parseTranscript';
+import type { ClassifiedClause } from './clause';
+import { isCraftVerb } from './lexicon';
+import { parseClauses } from './parseClauses';
 import { readAmount } from './readAmount';
 import { readNumber } from './readNumber';
 import { getNextToken, hasTag, hasWord, type Token } from './token';
+import { tokenize } from './tokenize';
 import {
   NON_WORK_PREFIXES,
   NON_WORK_SUFFIXES,
@@ -58,7 +60,10 @@ function getScope({ body }: ClassifiedClause): SpokenDuration['scope'] {
 
 function findWorkingTimes(clause: ClassifiedClause): SpokenDuration[] {
   const durations: SpokenDuration[] = [];
-  const isWaiting = WAITING_CUES.matchesAnywhere(clause.body);
+  // "The glue takes ten minutes" is about a thing; "the sanding took ten minutes" is about the work.
+  const isAboutThing =
+    clause.subject === 'other' && !hasWord(clause.mainVerb, 'took', 'is', 'was') && !isCraftVerb(clause.mainVerb);
+  const isWaiting = isAboutThing || WAITING_CUES.matchesAnywhere(clause.body);
   const scope = getScope(clause);
   let index = 0;
   while (index < clause.body.length) {
@@ -78,7 +83,7 @@ function joinFragments(clauses: readonly ClassifiedClause[]): ClassifiedClause[]
     const previousBody = clauses[index - 1]?.body ?? [];
     const isMinutesPart = clause.link === 'addition' && TIME_UNITS.has(previousBody.at(-1)?.word ?? '');
     const isWaitingDetail = WAITING_CUES.matchesAnywhere(previousBody) && getScope(clause) === 'task';
-    const isFragment = clause.form === 'fragment' && clause.precedingPunctuation !== 'period';
+    const isFragment = clause.form === 'fragment' && !clause.isSentenceStart;
     if (isFragment && (isMinutesPart || isWaitingDetail)) {
       for (const token of clause.tokens) joinedClauses.at(-1)?.body.push(token);
     } else {
@@ -93,7 +98,7 @@ function joinFragments(clauses: readonly ClassifiedClause[]): ClassifiedClause[]
  * waiting, machine and planned times do not count. The durations of the widest scope are added up.
  */
 export function findSpokenDurationSec(transcript: string): number | null {
-  const durations = joinFragments(parseTranscript(transcript))
+  const durations = joinFragments(parseClauses(tokenize(transcript)))
     .filter(({ category }) => category !== 'nextSteps')
     .flatMap(findWorkingTimes);
   const widestScope = SCOPES.find((scope) => durations.some((duration) => duration.scope === scope));

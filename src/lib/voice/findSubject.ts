@@ -1,7 +1,16 @@
 import { isCraftVerb } from './lexicon';
 import { hasDirectObject } from './resolveVerbTag';
 import { hasTag, hasWord, isFiniteVerb, isPlural, type Tag, type Token } from './token';
-import { INFINITIVE_MARKERS, LEADING_ADVERBS, REPORTING_PHRASES, SPEAKER_PREDICATES } from './vocabulary/grammar';
+import {
+  APPROXIMATIONS,
+  BEHAVIOR_VERBS,
+  INFINITIVE_MARKERS,
+  LEADING_ADVERBS,
+  REPORTING_PHRASES,
+  SPEAKER_PREDICATES,
+} from './vocabulary/grammar';
+import { MATERIALS } from './vocabulary/materials';
+import { TOOLS } from './vocabulary/nonMaterials';
 
 /** Returns the start of the run of tokens with one of `tags` that ends before `endIndex`. */
 export function skipBackward(tokens: readonly Token[], endIndex: number, ...tags: Tag[]): number {
@@ -12,25 +21,28 @@ export function skipBackward(tokens: readonly Token[], endIndex: number, ...tags
 
 function findNounPhraseStart(tokens: readonly Token[], endIndex: number): number {
   if (hasTag(tokens[endIndex - 1], 'pronoun', 'subjectPronoun', 'gerund')) return endIndex - 1;
-  const nounIndex = skipBackward(tokens, endIndex, 'noun');
-  let index = skipBackward(tokens, nounIndex, 'adjective', 'number');
-  // A noun can precede "one" within a phrase: "the back one".
-  if (hasWord(tokens[index], 'one') && nounIndex === endIndex && !hasWord(tokens[endIndex], 'of')) {
-    const modifierIndex = skipBackward(tokens, index, 'noun', 'adjective');
-    if (hasWord(tokens[modifierIndex - 1], 'the') && !takesObject(tokens, modifierIndex - 2)) index = modifierIndex;
-  }
-  index = skipBackward(tokens, index, 'determiner');
-  return hasWord(tokens[index - 1], 'half') ? index - 1 : index;
+  // Any modifiers can follow an ungoverned "the": "the back two holes".
+  const modifierIndex = skipBackward(tokens, endIndex, 'noun', 'adjective', 'number');
+  const hasFreeArticle = hasWord(tokens[modifierIndex - 1], 'the') && !takesObject(tokens, modifierIndex - 2);
+  let index = hasFreeArticle
+    ? modifierIndex
+    : skipBackward(tokens, skipBackward(tokens, endIndex, 'noun'), 'adjective', 'number');
+  if (hasTag(tokens[index - 1], 'determiner')) index--;
+  return hasWord(tokens[index - 1], 'half', 'all', 'both') ? index - 1 : index;
 }
 
 /** True if the noun phrase after `index` is the object of the token at `index`. */
-function takesObject(tokens: readonly Token[], index: number): boolean {
+export function takesObject(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
   if (REPORTING_PHRASES.hasToken(token)) return false;
   if (hasTag(token, 'particle')) return takesObject(tokens, index - 1);
   if (hasTag(token, 'pastVerb')) return !hasTag(tokens[index - 1], 'noun', 'pronoun');
   if (hasTag(token, 'participle')) return hasWord(tokens[index - 1], 'have');
-  return hasTag(token, 'preposition') || (hasTag(token, 'baseVerb', 'gerund') && isCraftVerb(token));
+  return (
+    hasTag(token, 'preposition', 'auxiliary') ||
+    hasWord(token, 'need', 'needs', 'want', 'wants') ||
+    (hasTag(token, 'baseVerb', 'gerund') && (isCraftVerb(token) || !BEHAVIOR_VERBS.hasToken(token)))
+  );
 }
 
 /** Returns the start of the phrase that ends `tokens` ("the nut on the axle"), or `null` if it is a verb's object. */
@@ -52,8 +64,10 @@ export function findPredicateSubject(tokens: readonly Token[], endIndex = tokens
   const isAfterParticle =
     hasWord(tokens[startIndex - 1], 'on', 'in') && hasTag(tokens[startIndex - 2], 'pronoun', 'auxiliary');
   if (endIndex - nounIndex < 2 || isAfterParticle) return startIndex;
-  const pluralOffset = tokens.slice(nounIndex, endIndex - 1).findIndex(isPlural);
-  return pluralOffset === -1 ? endIndex - 1 : nounIndex + pluralOffset + 1;
+  const objectEndOffset = tokens
+    .slice(nounIndex, endIndex - 1)
+    .findLastIndex((token) => isPlural(token) || MATERIALS.hasToken(token) || TOOLS.hasToken(token));
+  return objectEndOffset === -1 ? endIndex - 1 : nounIndex + objectEndOffset + 1;
 }
 
 /** True if the verb that starts `rest` has the speaker as its omitted subject: "sanded the top", "need to". */
@@ -62,34 +76,58 @@ function hasOmittedSubject(rest: readonly Token[]): boolean {
   if (SPEAKER_PREDICATES.matchesAt(rest, 0))
     return !rest.slice(1, 3).some((token) => hasWord(token, 'be', 'go', 'come'));
   const hasObject = hasDirectObject(rest, hasTag(rest[1], 'particle') ? 1 : 0) || hasTag(rest[1], 'number');
-  return hasTag(rest[0], 'pastVerb') && isCraftVerb(rest[0]) && hasObject;
+  return hasTag(rest[0], 'pastVerb') && hasObject && (isCraftVerb(rest[0]) || hasWord(rest[1], 'it', 'them'));
+}
+
+/** True if the verb after `clause` continues a verb phrase: "will | sand", "to | glue", "let it | dry". */
+function continuesVerbPhrase(clause: readonly Token[], verb: Token | undefined): boolean {
+  const previous = clause[skipBackward(clause, clause.length, 'adverb') - 1];
+  const isAfterLet = hasTag(verb, 'baseVerb') && clause.slice(-2).some((token) => token.word === 'let');
+  return isAfterLet || INFINITIVE_MARKERS.hasToken(previous) || hasTag(previous, 'auxiliary');
+}
+
+/** Returns the start of a subject that ends before `endIndex` and can be nothing else, or `null`. */
+function findCertainSubject(clause: readonly Token[], endIndex: number, verb: Token | undefined): number | null {
+  const lastToken = clause[endIndex - 1];
+  if (hasTag(lastToken, 'subjectPronoun') || (hasWord(lastToken, 'it') && !takesObject(clause, endIndex - 2))) {
+    return skipLeadingAdverbs(clause, endIndex - 1);
+  }
+
+  const startIndex = findFreeNounPhrase(clause, endIndex);
+  if (startIndex === null || !hasWord(clause[startIndex], 'the', 'one', 'my', 'that', 'this')) return null;
+  return startIndex === 0 || (isPlural(lastToken) && hasTag(verb, 'presentVerb')) ? startIndex : null;
 }
 
 /** Returns the index in `clause` of the subject of the verb that starts `rest`, or of the verb if it has none. */
 export function findVerbSubject(clause: readonly Token[], rest: readonly Token[]): number {
-  const adverbIndex = skipBackward(clause, clause.length, 'adverb');
-  const previous = clause[adverbIndex - 1];
-  if (INFINITIVE_MARKERS.hasToken(previous) || hasTag(previous, 'auxiliary')) return 0;
-  if (hasTag(previous, 'subjectPronoun')) return skipLeadingAdverbs(clause, adverbIndex - 1);
+  const [verb, next] = rest;
+  if (continuesVerbPhrase(clause, verb)) return 0;
+  const endIndex = skipBackward(clause, clause.length, 'adverb');
+  const certainIndex = hasTag(verb, 'baseVerb') ? null : findCertainSubject(clause, endIndex, verb);
+  if (certainIndex !== null) return certainIndex;
 
-  const verbIndex = skipLeadingAdverbs(clause, clause.length, rest[0]);
-  if (hasOmittedSubject(rest)) return verbIndex;
-  if (!hasTag(previous, 'noun', 'pronoun', 'number', 'gerund', 'determiner', 'adjective')) {
+  const lastToken = clause[endIndex - 1];
+  const verbIndex = skipLeadingAdverbs(clause, clause.length, verb);
+  const isAfterPredicate = hasTag(lastToken, 'adjective') && !hasTag(clause[endIndex - 2], 'determiner');
+  if (hasOmittedSubject(rest) || isAfterPredicate) return verbIndex;
+  if (!hasTag(lastToken, 'noun', 'pronoun', 'number', 'gerund', 'determiner', 'adjective')) {
     return clause.some(isFiniteVerb) ? verbIndex : 0;
   }
-  if (hasTag(previous, 'adjective') && !hasTag(clause[adverbIndex - 2], 'determiner')) return verbIndex;
-  if (hasTag(rest[0], 'auxiliary') && !hasWord(rest[0], 'will', 'should', 'must', 'might', 'could', 'can', 'did')) {
-    return findPredicateSubject(clause, adverbIndex);
-  }
 
-  const isIntransitive = !isCraftVerb(rest[0]) && !hasDirectObject(rest, 0);
-  const isAfterNounPair = adverbIndex - skipBackward(clause, adverbIndex, 'noun') > 1;
-  if (isIntransitive && isAfterNounPair) return findPredicateSubject(clause, adverbIndex);
-  return findFreeNounPhrase(clause, adverbIndex) ?? verbIndex;
+  const hasObject = hasDirectObject(rest, 0) || hasTag(next, 'number') || APPROXIMATIONS.hasToken(next);
+  const isAfterNounPair = endIndex - skipBackward(clause, endIndex, 'noun') > 1;
+  const needsSubject = hasWord(verb, 'is', 'are', 'was', 'were', 'has', 'have', 'does', 'do');
+  if (needsSubject || (isAfterNounPair && !hasObject && !isCraftVerb(verb)))
+    return findPredicateSubject(clause, endIndex);
+
+  // A counted material is an aside, not the subject of a verb with an object: "three hinges | snapped a screw".
+  const subjectIndex = findFreeNounPhrase(clause, endIndex) ?? verbIndex;
+  const isAside = hasObject && hasTag(clause[subjectIndex], 'number') && MATERIALS.hasToken(lastToken);
+  return isAside ? verbIndex : subjectIndex;
 }
 
 /** Moves `index` back over adverbs that open a clause, and over the first word of a compound `verb`. */
-function skipLeadingAdverbs(clause: readonly Token[], index: number, verb?: Token): number {
+export function skipLeadingAdverbs(clause: readonly Token[], index: number, verb?: Token): number {
   const isCompoundVerb = verb !== undefined && isCraftVerb({ word: `${clause[index - 1]?.word}${verb.word}` });
   let startIndex = isCompoundVerb ? index - 1 : index;
   while (LEADING_ADVERBS.hasToken(clause[startIndex - 1])) startIndex--;

@@ -1,91 +1,139 @@
 import type { NounPhrase } from './findNounPhrases';
 import type { Item } from './mergeClauses';
-import { getNextToken, hasTag, hasWord, isFiniteVerb, isProperName, type Token } from './token';
-import { APPLYING_VERBS, EXCLUDING_CONTEXTS, USAGE_CONTEXTS, USED_PART_MODIFIERS } from './vocabulary/materialCues';
-import { COMPONENTS, MATERIALS } from './vocabulary/materials';
+import { followsApplyingVerb, type PhraseRole, USAGE_ROLES } from './phraseRole';
+import { getNextToken, hasTag, hasWord, isPlural, isProperName, type Token } from './token';
+import { AMBIGUOUS_MATERIALS, WORKPIECE_MODIFIERS } from './vocabulary/materialCues';
+import { COMPONENTS, MATERIALS, STOCK_MATERIALS } from './vocabulary/materials';
 import { ABSTRACT_NOUNS, TOOLS, WORKPIECE_PARTS } from './vocabulary/nonMaterials';
 import { PROBLEM_NOUNS } from './vocabulary/problemCues';
 import { BRANDS, CODE_PREFIXES, COLORS } from './vocabulary/productNames';
+import { SIZE_UNITS } from './vocabulary/units';
 
-/**
- * - `used`: the object of "used", or of "with" or "in" after a verb such as "painted"
- * - `excluded`: absent or removed: "out of glue", "scraped off the paint"
- * - `location`: what the work was done on: "on the plywood"
- * - `subject`: "the paint ran"
- */
-export type PhraseRole = 'used' | 'excluded' | 'location' | 'subject' | 'other';
-
-const CONTEXT_LENGTH = 4;
-const MAX_VERB_DISTANCE = 10;
-const PRODUCT_CODE = /^[a-z]{1,6}-?\d{1,5}[a-z]{0,2}$|^\d{1,2}[a-z]{1,2}\d{2,5}$/;
-
-/** Returns the role that the surrounding words give `phrase`, or `defaultRole` if they give none. */
-export function getPhraseRole(tokens: readonly Token[], phrase: NounPhrase, defaultRole: PhraseRole): PhraseRole {
-  const precedingTokens = tokens
-    .slice(Math.max(0, phrase.startIndex - MAX_VERB_DISTANCE), phrase.startIndex)
-    .filter((token) => !hasWord(token, 'about', 'like', 'roughly', 'nearly', 'almost', 'just', 'maybe'));
-  const context = precedingTokens.slice(-CONTEXT_LENGTH);
-  const previous = context.at(-1);
-
-  if (EXCLUDING_CONTEXTS.matchesEnd(context) || hasWord(tokens[phrase.startIndex], 'no', 'any')) return 'excluded';
-  if (USAGE_CONTEXTS.matchesEnd(context)) return 'used';
-  const isMeans =
-    hasWord(previous, 'with', 'in', 'from') || (hasWord(previous, 'of') && hasWord(context.at(-2), 'out'));
-  if (isMeans) return APPLYING_VERBS.matchesAnywhere(precedingTokens) ? 'used' : 'other';
-  if (hasWord(previous, 'on', 'onto', 'to', 'into', 'for', 'of', 'over', 'under', 'through', 'around', 'at')) {
-    return hasTag(context.at(-2), 'pastVerb') ? 'other' : 'location';
-  }
-  return defaultRole === 'other' && isFiniteVerb(getNextToken(tokens, phrase.endIndex - 1)) ? 'subject' : defaultRole;
+/** A noun phrase that may name a material, with its context. */
+export interface MaterialCandidate {
+  item: Item;
+  phrase: NounPhrase;
+  name: Token[];
+  role: PhraseRole;
+  isKnownName: boolean;
+  /** True if the phrase continues a list whose previous entry is a material. */
+  followsMaterial: boolean;
 }
 
-function isProductName(name: readonly Token[]): boolean {
-  const hasCode = name.some(
+const BULK_UNITS = ['ml', 'l', 'g', 'kg', 'oz', 'lb'];
+const MATERIAL_SUFFIX = /..(wood|ylene|oxide|thane)$/;
+const PRODUCT_CODE = /^[a-z]{1,6}-?\d{1,5}[a-z]{0,2}$|^\d{1,2}[a-z]{1,2}\d{2,5}$/;
+
+function hasProductCode(name: readonly Token[]): boolean {
+  return name.some(
     (token, index) =>
       PRODUCT_CODE.test(token.word) || (CODE_PREFIXES.hasToken(token) && hasTag(name[index + 1], 'number')),
   );
-  return hasCode || BRANDS.matchesAnywhere(name);
 }
 
-function isNonMaterial(name: readonly Token[]): boolean {
-  if (USED_PART_MODIFIERS.hasToken(name[0]) || TOOLS.matchesEnd(name)) return true;
-  return !MATERIALS.matchesEnd(name) && (ABSTRACT_NOUNS.matchesEnd(name) || PROBLEM_NOUNS.matchesEnd(name));
+function isNonMaterial({ name, role }: MaterialCandidate): boolean {
+  if (
+    (WORKPIECE_MODIFIERS.hasToken(name[0]) && role !== 'used') ||
+    TOOLS.getEndMatchLength(name) > MATERIALS.getEndMatchLength(name)
+  )
+    return true;
+  const hasMaterialHead = MATERIALS.matchesEnd(name) || BRANDS.matchesEnd(name);
+  return !hasMaterialHead && (ABSTRACT_NOUNS.matchesEnd(name) || PROBLEM_NOUNS.matchesEnd(name));
 }
 
-/** True if the context alone marks `phrase`, whose words the vocabulary lacks, as a material. */
-function isMaterialByContext(tokens: readonly Token[], phrase: NounPhrase, role: PhraseRole): boolean {
-  const name = tokens.slice(phrase.nameIndex, phrase.endIndex);
-  if (WORKPIECE_PARTS.matchesEnd(name) || TOOLS.matchesAnywhere(name)) return false;
-  const isColorOrProperName = COLORS.matchesAnywhere(name) || isProperName(tokens, phrase.endIndex - 1);
-  if (phrase.isMeasured) return !phrase.isDefinite || isColorOrProperName || phrase.amount !== null;
-  if (role === 'used')
-    return isColorOrProperName || (!phrase.isDefinite && !hasWord(tokens[phrase.startIndex], 'a', 'an'));
-  // "Burnt umber on the boots, red for the cloak".
-  const isAssigned = hasWord(getNextToken(tokens, phrase.endIndex - 1), 'on', 'for', 'over');
-  return role === 'other' && isColorOrProperName && isAssigned && !phrase.isDefinite;
+/** Decides on a name that ends in a word of the material vocabulary. */
+function isMaterialByHead({ phrase, name, role, followsMaterial }: MaterialCandidate): boolean {
+  if (USAGE_ROLES.includes(role) || phrase.isMeasured) return true;
+  const modifiers = name.slice(0, -1);
+  const isSpecific =
+    [MATERIALS, COLORS, BRANDS].some((words) => words.matchesAnywhere(modifiers)) ||
+    modifiers.some((token) => token.tag === 'number' || /\d|^new$/.test(token.word));
+
+  // "The paint ran" and "drilled the hinges" refer to what is already on the workpiece.
+  if (role === 'subject' || AMBIGUOUS_MATERIALS.hasToken(name.at(-1))) return isSpecific;
+  if (role === 'location' && phrase.isDefinite) return isSpecific && !COMPONENTS.matchesEnd(name);
+  if (!COMPONENTS.matchesEnd(name) || isSpecific) return true;
+  return (
+    !phrase.isDefinite && (phrase.amount !== null || followsMaterial || (role === 'free' && isPlural(name.at(-1))))
+  );
 }
 
-/** True if `phrase` names something that the work used up or built in. */
-export function isMaterial(
-  { tokens, category }: Item,
-  phrase: NounPhrase,
-  role: PhraseRole,
-  isKnown: boolean,
-): boolean {
-  const name = tokens.slice(phrase.nameIndex, phrase.endIndex);
-  if (role === 'excluded' || (!isKnown && isNonMaterial(name))) return false;
+/** Decides on a name of which the vocabulary knows no word, by its context alone. */
+function isMaterialByContext({ item: { tokens }, phrase, name, role, followsMaterial }: MaterialCandidate): boolean {
+  const isProper = name.some((_, offset) => isProperName(tokens, phrase.nameIndex + offset));
+  const isProduct = isProper || hasProductCode(name) || COLORS.matchesEnd(name);
+  const isBare = !phrase.isDefinite && !hasWord(tokens[phrase.startIndex], 'a', 'an');
+  // Stock is named by its size: "quarter inch plate".
+  if (
+    isBare &&
+    role !== 'subject' &&
+    hasTag(name[0], 'number') &&
+    !SIZE_UNITS.matchesEnd(name) &&
+    name.length > 2 &&
+    !isPlural(name.at(-1))
+  )
+    return true;
+  if (hasWord(name[0], 'new') && !phrase.isDefinite && (role === 'free' || role === 'added')) return true;
+  if (
+    WORKPIECE_PARTS.matchesEnd(name) &&
+    !(isProper && role === 'used') &&
+    !BULK_UNITS.includes(phrase.amount?.unit ?? '')
+  )
+    return false;
+  if (phrase.isMeasured) return !phrase.isDefinite || isProduct || (phrase.amount?.unit ?? 'piece') !== 'piece';
 
-  const isUsed = role === 'used' || phrase.isMeasured;
-  if (category === 'issues' && role !== 'used' && !(role === 'subject' && isProductName(name))) return false;
-  if (isKnown) return true;
-  if (isProductName(name) && (isUsed || !phrase.isDefinite || MATERIALS.matchesEnd(name))) return true;
-  if (!MATERIALS.matchesAnywhere(name)) return isMaterialByContext(tokens, phrase, role);
+  if (followsMaterial && isBare && role !== 'subject' && (isProduct || (role !== 'location' && phrase.amount === null)))
+    return true;
 
-  // "The oak legs" and "the hinges" refer to the workpiece; "oak legs" and "two hinges" introduce a material.
-  if (!MATERIALS.matchesEnd(name))
-    return !phrase.isDefinite && (isUsed || (role === 'other' && !COMPONENTS.matchesAnywhere(name)));
-  if (isUsed) return true;
-  const isSpecific = name.length > 1 && [MATERIALS, COLORS].some((words) => words.matchesAnywhere(name.slice(0, -1)));
-  if (role === 'subject') return isSpecific;
-  if (!phrase.isDefinite) return true;
-  return role === 'other' && (isSpecific || hasWord(name[0], 'new') || !COMPONENTS.matchesEnd(name));
+  switch (role) {
+    case 'used':
+      return isProduct || isBare;
+    case 'added':
+      return hasWord(name[0], 'new') || isBare;
+    case 'means':
+      return (
+        COLORS.matchesEnd(name) ||
+        (isBare && name.length > 1 && (isProduct || hasWord(tokens[phrase.startIndex - 1], 'with')))
+      );
+    case 'free': {
+      // "Stained the top, Golden Oak" and "burnt umber on the boots".
+      const isAssigned = hasWord(getNextToken(tokens, phrase.endIndex - 1), 'on', 'for', 'over', 'and');
+      return (
+        isBare &&
+        isProduct &&
+        (isAssigned || (isProper && COLORS.matchesEnd(name)) || followsApplyingVerb(tokens, phrase))
+      );
+    }
+    case 'object':
+      return hasProductCode(name) && phrase.amount !== null;
+    case 'location':
+      // "Four hundred ends of cottolin".
+      return (
+        hasWord(tokens[phrase.nameIndex - 1], 'of') &&
+        hasTag(tokens[phrase.nameIndex - 3], 'number') &&
+        !isPlural(name.at(-1))
+      );
+    default:
+      return false;
+  }
+}
+
+/** True if `candidate` names something that the work used up or built in. */
+export function isMaterial(candidate: MaterialCandidate): boolean {
+  const { item, phrase, name, role, isKnownName } = candidate;
+  if (role === 'excluded' || (!isKnownName && isNonMaterial(candidate))) return false;
+
+  const isUsed = USAGE_ROLES.includes(role) || (phrase.isMeasured && phrase.amount !== null);
+  const hasMaterialHead = MATERIALS.matchesEnd(name) || MATERIAL_SUFFIX.test(name.at(-1)?.word ?? '');
+  const hasBrand = BRANDS.matchesAnywhere(name);
+  if (item.category === 'issues') {
+    const isRecognized = isKnownName || hasBrand || (hasMaterialHead && !(phrase.isDefinite && name.length === 1));
+    return isRecognized && (isUsed || (hasBrand && role === 'subject'));
+  }
+
+  if (isKnownName || (hasBrand && (isUsed || !phrase.isDefinite || BRANDS.matchesEnd(name)))) return true;
+  if (hasMaterialHead) return isMaterialByHead(candidate);
+  // The material describes a part: "walnut fronts".
+  const hasMaterialModifier = STOCK_MATERIALS.matchesAnywhere(name);
+  return hasMaterialModifier ? role !== 'location' && role !== 'subject' : isMaterialByContext(candidate);
 }

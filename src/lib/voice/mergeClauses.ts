@@ -1,6 +1,6 @@
-import { type ClassifiedClause, isHeading } from './classifyClauses';
-import type { Category } from './clause';
-import { hasTag, type Token } from './token';
+import type { Category, ClassifiedClause } from './clause';
+import { isHeading } from './clauseContext';
+import { hasTag, hasWord, type Token } from './token';
 
 export interface Item {
   category: Category;
@@ -12,10 +12,22 @@ const MIN_STANDALONE_LENGTH = 3;
 const MAX_ITEM_LENGTH = 40;
 
 function belongsToPrevious(clause: ClassifiedClause, previous: ClassifiedClause, item: Item): boolean {
-  if (clause.category !== item.category || clause.precedingPunctuation === 'period') return false;
+  if (clause.category !== item.category || clause.isSentenceStart) return false;
   if (item.tokens.length >= MAX_ITEM_LENGTH) return false;
   if (clause.form === 'fragment' || clause.link === 'subordinate' || clause.link === 'cause') return true;
   if (clause.body.length < MIN_STANDALONE_LENGTH || item.tokens.length < MIN_STANDALONE_LENGTH) return true;
+
+  // "Deburred | and dimpled the skins", "a spot | I missed".
+  const sharesObject =
+    clause.link === 'addition' &&
+    hasTag(previous.body.at(-1), 'pastVerb', 'participle') &&
+    clause.subject === 'omitted';
+  const isRelative =
+    clause.link === 'none' &&
+    hasWord(clause.body[0], 'i') &&
+    hasTag(clause.body[1], 'pastVerb') &&
+    hasTag(clause.body[2], 'preposition');
+  if (sharesObject || isRelative) return true;
 
   const isPreviousWholeItem = item.tokens.length <= previous.tokens.length;
   if (isHeading(previous) || (isPreviousWholeItem && previous.link === 'subordinate')) return true;

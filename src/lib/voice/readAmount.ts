@@ -28,7 +28,8 @@ export function readAmount(tokens: readonly Token[], index: number, units: Reado
     const token = getNextToken(tokens, unitIndex - 1);
     const unit = units.get(token?.word ?? '');
     if (unit !== undefined) return { ...addFractionalPart(tokens, { value, endIndex: unitIndex + 1 }), unit };
-    if (!isGapWord(token)) break;
+    // Only a fraction takes an article: "half a can".
+    if (!isGapWord(token) || (value >= 1 && hasWord(token, 'a', 'an'))) break;
   }
   return number === null ? null : { ...number, unit: null };
 }

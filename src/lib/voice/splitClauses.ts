@@ -31,8 +31,16 @@ function splitAtConnectives(tokens: readonly Token[]): Token[][] {
 
 /** Splits at every possible clause boundary. `mergeClauses` later rejoins the parts that belong together. */
 export function splitClauses(tokens: readonly Token[]): Clause[] {
-  const segments = splitAtConnectives(tokens).flatMap(splitRunOn);
-  return segments
-    .map((segment, index) => createClause(segment, segments[index - 1]?.at(-1)?.punctuation ?? 'period'))
-    .filter(({ body }) => body.length > 0);
+  const clauses: Clause[] = [];
+  let isSentenceStart = true;
+  for (const segment of splitAtConnectives(tokens).flatMap(splitRunOn)) {
+    const clause = createClause(segment, isSentenceStart);
+    // A segment of only fillers and conjunctions, such as "Okay, so,", is dropped.
+    if (clause.body.length > 0) {
+      clauses.push(clause);
+      isSentenceStart = false;
+    }
+    isSentenceStart ||= segment.at(-1)?.punctuation === 'period';
+  }
+  return clauses;
 }

@@ -1,40 +1,62 @@
-import { findPredicateSubject, findVerbSubject, skipBackward } from './findSubject';
+import { hasPlanCue, hasPlanPredicateAt } from './detectPlan';
+import { findPredicateSubject, findVerbSubject, skipBackward, skipLeadingAdverbs } from './findSubject';
 import { isCraftVerb } from './lexicon';
 import { hasDirectObject } from './resolveVerbTag';
 import { hasTag, hasWord, isFiniteVerb, type Token } from './token';
-import { CAUSATIVE_VERBS, CLAUSE_OPENERS, REPORTING_PHRASES } from './vocabulary/grammar';
-import { FUTURE_TIMES, PLAN_CUES, PLAN_PREDICATES } from './vocabulary/planCues';
+import {
+  ADVERBIAL_NOUN_PHRASES,
+  CAUSATIVE_VERBS,
+  CLAUSE_OPENERS,
+  MEASURE_OPENERS,
+  REPORTING_PHRASES,
+} from './vocabulary/grammar';
+import { FUTURE_TIMES } from './vocabulary/planCues';
 import { PROBLEM_NOUNS } from './vocabulary/problemCues';
 
 /** Bounds the look-behind of every rule, which keeps splitting linear in the transcript length. */
 const MAX_CONTEXT_LENGTH = 24;
-const MAX_FRAGMENT_LENGTH = 5;
+const MAX_FRAGMENT_LENGTH = 4;
 
 /** True for "glued" in "got the legs glued", and for "cut" in "the boards I cut yesterday". */
 function isEmbeddedVerb(clause: readonly Token[], rest: readonly Token[]): boolean {
-  if (!hasTag(rest[0], 'pastVerb') || hasDirectObject(rest, 0) || hasTag(rest[1], 'number', 'noun')) return false;
+  if (!hasTag(rest[0], 'pastVerb') || hasDirectObject(rest, 0)) return false;
+  if (hasTag(rest[1], 'number', 'noun') && !hasWord(rest[0], 'done')) return false;
   if (hasTag(clause.at(-1), 'subjectPronoun')) {
     return hasTag(clause.at(-2), 'noun') && (rest[1] === undefined || hasTag(rest[1], 'time', 'auxiliary'));
   }
+  if (clause.some((token) => token.word === 'there') && !isCraftVerb(rest[0])) return true;
   const isResultative = isCraftVerb(rest[0]) && !hasWord(rest[0], 'used');
   return isResultative && CAUSATIVE_VERBS.hasToken(clause.findLast((token) => /Verb|participle/.test(token.tag)));
 }
 
-/** True if `rest` starts with a verbless remark about a defect: "a few runs on the door". */
-function startsProblemFragment(clause: readonly Token[], rest: readonly Token[]): boolean {
-  if (!hasTag(clause.at(-1), 'noun', 'pronoun', 'time')) return false;
-  if (!hasTag(rest[0], 'determiner', 'adjective') && !hasWord(rest[0], 'bit', 'lots', 'loads', 'couple')) return false;
-  const endIndex = rest.findIndex((token) => !hasTag(token, 'determiner', 'adjective', 'noun') && token.word !== 'of');
-  return PROBLEM_NOUNS.matchesAnywhere(rest.slice(0, endIndex === -1 ? MAX_FRAGMENT_LENGTH : endIndex + 1));
+/** True if `rest` starts a noun phrase that nothing in `clause` governs: "sprayed the door | a few runs". */
+function startsFreePhrase(clause: readonly Token[], rest: readonly Token[]): boolean {
+  const previousIndex = skipBackward(clause, clause.length, 'adverb') - 1;
+  const previous = clause[previousIndex];
+  if (ADVERBIAL_NOUN_PHRASES.matchesAt(rest, 0) || previousIndex < 1) return false;
+  // "Gave it a coat" has two objects.
+  if (hasWord(clause[previousIndex - 1], 'gave', 'give', 'given', 'took', 'cost')) return false;
+
+  const isAfterAdverb = previousIndex < clause.length - 1;
+  const isAfterPhrase = hasTag(previous, 'noun', 'pronoun', 'time') || (hasTag(previous, 'adjective') && isAfterAdverb);
+  if (hasTag(rest[0], 'determiner') || MEASURE_OPENERS.matchesAt(rest, 0)) {
+    return isAfterPhrase || (hasTag(previous, 'adjective') && !hasTag(clause[previousIndex - 1], 'determiner'));
+  }
+  if (hasTag(rest[0], 'adjective'))
+    return isAfterPhrase && PROBLEM_NOUNS.matchesAnywhere(rest.slice(1, MAX_FRAGMENT_LENGTH));
+  const isAfterPredicate = hasTag(previous, 'adjective') && hasWord(clause[previousIndex - 1], 'bit', 'too', 'still');
+  return (
+    hasTag(rest[0], 'noun') && (isAfterPredicate || (isAfterPhrase && (isAfterAdverb || !hasTag(previous, 'noun'))))
+  );
 }
 
 /** Handles "tomorrow" and "next", which open a clause ("tomorrow I paint") or end one ("second coat tomorrow"). */
 function findFutureTimeBoundary(clause: readonly Token[], rest: readonly Token[]): number {
   if (hasTag(clause.at(-1), 'auxiliary', 'time') || hasWord(clause.at(-1), 'for', 'until', 'till', 'by')) return 0;
   const next = rest[FUTURE_TIMES.getMatchLength(rest, 0)];
-  if (PLAN_CUES.matchesAnywhere(clause) || hasTag(clause[0], 'baseVerb')) return 0;
-  if (hasTag(next, 'subjectPronoun', 'baseVerb', 'auxiliary', 'gerund')) return clause.length;
-  if (!clause.some(isFiniteVerb)) return 0;
+  if (hasPlanCue(clause) || hasTag(clause[0], 'baseVerb')) return 0;
+  if (hasTag(next, 'subjectPronoun', 'pronoun', 'baseVerb', 'auxiliary', 'gerund')) return clause.length;
+  if (!clause.some(isFiniteVerb) || (next === undefined && !hasTag(clause.at(-1), 'noun', 'gerund'))) return 0;
   return next === undefined ? findPredicateSubject(clause) : clause.length;
 }
 
@@ -43,16 +65,19 @@ function findBoundary(clause: readonly Token[], rest: readonly Token[]): number 
   const [token] = rest;
   if (CLAUSE_OPENERS.matchesAt(rest, 0)) {
     const startIndex = skipBackward(clause, clause.length, 'determiner');
+    const governor = clause[skipBackward(clause, startIndex, 'adverb') - 1];
     const isGoverned =
-      hasTag(clause[startIndex - 1], 'auxiliary', 'pastVerb') || hasWord(clause[startIndex - 1], 'with');
-    return isGoverned ? 0 : startIndex;
+      hasTag(governor, 'auxiliary') ||
+      hasTag(clause[startIndex - 1], 'pastVerb', 'presentVerb') ||
+      hasWord(governor, 'with', 'be', 'got');
+    return isGoverned ? 0 : skipLeadingAdverbs(clause, startIndex);
   }
   if (hasTag(token, 'time') && FUTURE_TIMES.matchesAt(rest, 0)) return findFutureTimeBoundary(clause, rest);
-  if (PLAN_PREDICATES.matchesAt(rest, 0)) {
+  if (hasPlanPredicateAt(rest, 0)) {
     const isNewPredicate = clause.some(isFiniteVerb) && hasTag(clause.at(-1), 'noun', 'gerund', 'determiner');
-    return isNewPredicate && !PLAN_CUES.matchesAnywhere(clause) ? findPredicateSubject(clause) : 0;
+    return isNewPredicate && !hasPlanCue(clause) ? findPredicateSubject(clause) : 0;
   }
-  if (startsProblemFragment(clause, rest)) return clause.length;
+  if (startsFreePhrase(clause, rest)) return clause.length;
   if (!(isFiniteVerb(token) || hasTag(token, 'baseVerb')) || isEmbeddedVerb(clause, rest)) return 0;
   return findVerbSubject(clause, rest);
 }

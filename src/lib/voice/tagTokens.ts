@@ -1,5 +1,6 @@
 import { getDefaultTag, isCraftVerb } from './lexicon';
-import type { PhraseSet } from './PhraseSet';
+import { PhraseSet } from './PhraseSet';
+import { resolveOpenClassTag } from './resolveOpenClassTag';
 import { resolveVerbTag } from './resolveVerbTag';
 import { getNextToken, getPreviousToken, hasTag, hasWord, isProperName, type Tag, type Token } from './token';
 import { ADVERB_PHRASES, NUMBER_PHRASES, PREPOSITION_PHRASES, TIME_PHRASES } from './vocabulary/grammar';
@@ -19,7 +20,8 @@ const PHRASE_TAGS: [PhraseSet, Tag][] = [
 
 /** Returns the tags of the fixed phrase of two or more words that starts at `index`, or an empty array. */
 function getPhraseTags(tokens: readonly Token[], index: number): Tag[] {
-  const isAfterModifier = hasTag(getPreviousToken(tokens, index), 'determiner', 'adjective');
+  const previous = getPreviousToken(tokens, index);
+  const isAfterModifier = hasTag(previous, 'determiner', 'adjective') || hasWord(previous, 'with', 'of');
   const nextToken = getNextToken(tokens, index);
   if (nextToken === undefined) return [];
 
@@ -36,54 +38,60 @@ function getPhraseTags(tokens: readonly Token[], index: number): Tag[] {
   return isAfterModifier ? ['noun', 'noun'] : ['adverb'];
 }
 
-function resolveTag(tokens: readonly Token[], index: number, token: Token): Tag {
-  const previous = getPreviousToken(tokens, index);
-  const next = getNextToken(tokens, index);
-  const isAfterArticle = hasWord(previous, 'the', 'a', 'an', 'my', 'its');
-  const isBeforeNoun = hasTag(next, 'noun', 'adjective', 'number', 'baseVerb');
-
+/** Resolves the common words that belong to several classes. Returns `undefined` for any other word. */
+function resolveAmbiguousWord(token: Token, previous: Token | undefined, next: Token | undefined): Tag | undefined {
   switch (token.word) {
     case 'this':
     case 'that':
     case 'these':
     case 'those':
-      return isBeforeNoun && !hasWord(next, 'need', 'look') ? 'determiner' : 'pronoun';
+      return hasTag(next, 'noun', 'adjective', 'number', 'baseVerb') && !hasWord(next, 'need', 'look')
+        ? 'determiner'
+        : 'pronoun';
     case 'all':
     case 'both':
       return hasTag(previous, 'auxiliary', 'pronoun', 'subjectPronoun') ? 'adverb' : 'determiner';
     case 'is':
-      return token.isAttached && hasTag(previous, 'noun', 'time') && hasTag(next, 'noun') ? 'adjective' : 'auxiliary';
+      // A possessive, as in "the fox's tail", modifies the next noun.
+      return token.isAttached && hasTag(previous, 'noun', 'time') && hasTag(next, 'noun') && !next?.word.endsWith('ing')
+        ? 'adjective'
+        : 'auxiliary';
     case 'can':
-      return isAfterArticle || hasWord(next, 'of') ? 'noun' : 'auxiliary';
-    case 'next':
-      return isAfterArticle ? 'adjective' : 'time';
+      return isArticle(previous) || hasWord(next, 'of') ? 'noun' : 'auxiliary';
     case 'left':
-      return hasTag(next, 'noun') || isAfterArticle ? 'adjective' : resolveVerbTag(tokens, index, token);
+      return hasTag(next, 'noun') && !hasTag(previous, 'noun', 'pronoun', 'subjectPronoun') ? 'adjective' : undefined;
+    case 'back':
+      return hasTag(next, 'noun') && !hasTag(previous, 'pastVerb', 'baseVerb', 'pronoun', 'noun') ? 'noun' : undefined;
     case 'so':
-      return hasTag(previous, 'auxiliary') || next === undefined ? 'adverb' : 'conjunction';
-  }
-
-  switch (token.tag) {
-    case 'conjunction':
-    case 'subordinator':
-      return previous !== undefined && next === undefined ? 'adverb' : token.tag;
-    case 'particle':
-    case 'time':
-      return isAfterArticle ? 'noun' : token.tag;
-    case 'preposition':
-      return isAfterArticle ? 'noun' : 'preposition';
-    case 'baseVerb':
-    case 'pastVerb':
-    case 'presentVerb':
-    case 'gerund':
-      return isProperName(tokens, index) && !hasTag(next, 'determiner', 'pronoun')
-        ? 'noun'
-        : resolveVerbTag(tokens, index, token);
-    case 'auxiliary':
-      return resolveVerbTag(tokens, index, token);
+      return hasTag(previous, 'auxiliary') ? 'adverb' : undefined;
     default:
-      return token.tag;
+      return undefined;
   }
+}
+
+function isArticle(token: Token | undefined): boolean {
+  return hasWord(token, 'the', 'a', 'an', 'my', 'its');
+}
+
+function resolveTag(tokens: readonly Token[], index: number, token: Token): Tag {
+  const previous = getPreviousToken(tokens, index);
+  const next = getNextToken(tokens, index);
+  const wordTag = resolveAmbiguousWord(token, previous, next);
+  if (wordTag !== undefined) return wordTag;
+
+  if (hasTag(token, 'conjunction', 'subordinator')) {
+    // "It fits though." ends with an adverb.
+    return previous !== undefined && next === undefined && !hasWord(token, 'and', 'but', 'so') ? 'adverb' : token.tag;
+  }
+  if (isArticle(previous) && hasTag(token, 'particle', 'preposition')) return 'noun';
+  if (isArticle(previous) && hasTag(token, 'adverb', 'time')) return 'adjective';
+  if (hasTag(token, 'noun', 'adjective', 'particle')) return resolveOpenClassTag(tokens, index, token);
+  if (!hasTag(token, 'auxiliary', 'baseVerb', 'pastVerb', 'presentVerb', 'gerund')) return token.tag;
+
+  if (isProperName(tokens, index) && !hasTag(token, 'auxiliary') && !hasTag(next, 'determiner', 'pronoun'))
+    return 'noun';
+  const verbTag = resolveVerbTag(tokens, index, token);
+  return verbTag === 'noun' ? resolveOpenClassTag(tokens, index, { ...token, tag: 'noun' }) : verbTag;
 }
 
 /** Corrects default tags from left to right, so each rule sees final tags behind it and default tags ahead. */

@@ -1,6 +1,6 @@
 import { getDefaultTag } from './lexicon';
 import type { Punctuation, Token } from './token';
-import { FILLERS } from './vocabulary/grammar';
+import { FALSE_FILLERS, FILLERS } from './vocabulary/grammar';
 
 const WORDS_BY_CONTRACTION = new Map(
   Object.entries({ nt: 'not', ll: 'will', ve: 'have', re: 'are', m: 'am', d: 'would', s: 'is' }),
@@ -9,11 +9,14 @@ const WORDS_BY_NEGATED_STEM = new Map(Object.entries({ wo: 'will', ca: 'can', ai
 
 const CONTRACTION = /^(?!let['’]s)([a-z-]{1,30}?)(n['’]t|['’](?:ll|ve|re|m|d|s))\W{0,4}$/i;
 /** Typed text often omits the apostrophe: "didnt", "ive". */
-const UNMARKED_CONTRACTION = /^(do|does|did|is|are|was|were|has|have|could|would|wo|ca|i(?=m|ve))(nt|m|ve)\W{0,4}$/i;
+const UNMARKED_CONTRACTION = /^((?:do|does|did|is|are|was|has|have|could|wo|ca)(?=nt)|i(?=m|ve))(nt|m|ve)\W{0,4}$/i;
 const ABBREVIATION = /^(approx|oz|lbs?|ft|yds?|tsp|tbsp|e\.g|i\.e|vs|dr|mr|st)\.$/i;
 const PUNCTUATION_ONLY = /^[-–—•*.,;:!?…]+$/;
 /** The repetition counts are bounded so that a long run of punctuation is matched in linear time. */
 const EDGE_PUNCTUATION = /^["'“‘([]{1,4}|["'”’)\].,;:!?…–—]{1,8}$/g;
+
+/** Accents, apostrophes, and hyphens other than that of a code such as "XF-62". */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|['’]|-(?!\d)/g;
 
 function getPunctuation(text: string): Punctuation {
   if (/[.!?;…。]["'”’)\]]?$/.test(text) && !ABBREVIATION.test(text)) return 'period';
@@ -21,12 +24,8 @@ function getPunctuation(text: string): Punctuation {
 }
 
 function normalizeWord(text: string): string {
-  return text === '&'
-    ? 'and'
-    : text
-        .toLowerCase()
-        .replace(EDGE_PUNCTUATION, '')
-        .replace(/['’]|-(?!\d)/g, '');
+  if (text === '&') return 'and';
+  return text.toLowerCase().normalize('NFD').replace(EDGE_PUNCTUATION, '').replace(IGNORED_CHARACTERS, '');
 }
 
 function createToken(text: string, word: string, isAttached = false): Token {
@@ -77,7 +76,8 @@ function removeFillers(tokens: readonly Token[]): Token[] {
   const keptTokens: Token[] = [];
   let fillerEndIndex = 0;
   tokens.forEach((token, index) => {
-    fillerEndIndex = Math.max(fillerEndIndex, index + FILLERS.getMatchLength(tokens, index));
+    const isLiteral = FALSE_FILLERS.matchesAt(tokens, index) || FALSE_FILLERS.matchesAt(tokens, index - 1);
+    if (!isLiteral) fillerEndIndex = Math.max(fillerEndIndex, index + FILLERS.getMatchLength(tokens, index));
     if (index >= fillerEndIndex) {
       keptTokens.push(token);
       return;

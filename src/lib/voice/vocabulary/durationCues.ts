@@ -8,11 +8,11 @@ export const WORKING_CUES = new PhraseSet(
 /** Words that make the durations of their clause waiting time or machine time. */
 export const WAITING_CUES = new PhraseSet(`
   dry $, dry for|in|time|<number>|<determiner>|about, dries, dried, drying, cure*, wait*, soak*, rest*, cool*, sit*,
-  sat, stand, let, letting, left, leave*, to set|harden|print|fire|charge|heat, set+ up? for|in, bake*, oven, kiln,
-  firing, fired, tumble*, tumbler, pickle*, simmer*, steep*, steamed, boiled for, temper*, held, hold,
-  clamped it|them|up? for, in the? clamps|press|fridge|freezer|bath|etchant, flash* off, charge*,
-  print+ took|ran|is|was|time|failed, printing for, hour|minute print|epoxy, printer, ran it? for, working|open time,
-  pot life, burn* for, test burn, idle*,
+  sat, stand, let, letting, leave*, to set|harden|print|fire|charge|heat, set+ up? for|in, bake*, oven, kiln, firing,
+  fired, tumble*, tumbler, pickle*, simmer*, steep*, steamed, boiled for, temper*, held, hold, clamped it|them|up? for,
+  in the? clamps|press|fridge|freezer|bath|etchant, flash* off, charge*, print+ took|ran|is|was|time|failed,
+  printing for, hour|minute print|epoxy, printer, ran it? for, working|open time, pot life, burn* for, test burn, idle*,
+  left <pronoun>|<determiner>|<preposition>,
 `);
 
 /** Words directly before a duration that make it a point in time, an interval or a loss. */

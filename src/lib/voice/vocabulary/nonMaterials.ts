@@ -16,7 +16,7 @@ export const TOOLS = new PhraseSet(`
   pressure pot, double boiler, blender, mixer, thermometer, scale+, mold+, mould+, bone folder, press, printer, slicer,
   nozzle, multimeter, meter, oscilloscope, scope, breadboard, crimper+, tumbler, applicator,
   diamond|water|oil|sharpening stone+, whetstone, strop, ironing|cutting|blocking board|mat+, iwata, badger, festool,
-  makita, dewalt, cricut, bernina, janome, ender, prusa, bambu,
+  makita, dewalt, cricut, bernina, janome, ender, prusa, bambu, felt tip+, pen+, sharpie,
 `);
 
 /** Parts of a workpiece and finished things, which are worked on rather than used up. */

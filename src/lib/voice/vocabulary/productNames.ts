@@ -15,11 +15,16 @@ export const BRANDS = new PhraseSet(`
   rit, procion, amaco, mayco, laguna, sculpey, fimo, bullseye, wissmach, miyuki, toho, swarovski, prusament, polymaker,
   esun, sunlu, hatchbox, overture, siraya, kester, worbla, plasti-dip, flexbond, kwik seal, liquitex,
   winsor and? newton, daniel smith, gamblin, gamsol, liquin, arches, speedball, shimano, sram, castrol, wd-40, wd40,
-  wd forty, miracle gro,
+  wd forty, miracle gro, leadbelcher, wraithbone, abaddon, macragge, mephiston, retributor, reikland, zandri, rakarth,
+  speedpaint, wonderboard, hardiebacker, schluter, kerdi, proseal, alodine, cerakote, por fifteen, por-15, deft,
+  tru-oil, odies, howard, renaissance wax, e6000, gutterman, wonder under, heat n bond, steam a seam, kreinik,
+  anchor <number>, paintbox, lopi, lettlopi, jamiesons, elegoo, anycubic, ez line, kadee+, nichicon, wima, neutrik,
 `);
 
 /** Letters that make a product code with the number after them: "XF sixty two". */
-export const CODE_PREFIXES = new PhraseSet('xf, ts, lp, rlm, ral, fs, mk, ne, lm, tl, esp, bc, er, pc');
+export const CODE_PREFIXES = new PhraseSet(`
+  xf, ts, lp, rlm, ral, fs, mk, ne, lm, tl, esp, bc, er, pc, x, h, c, m,
+`);
 
 /** Colors and sheens, which name a paint, a yarn or a glaze where one is being used. */
 export const COLORS = new PhraseSet(`
@@ -27,4 +32,14 @@ export const COLORS = new PhraseSet(`
   ecru, navy, teal, turquoise, aqua, cyan, magenta, crimson, scarlet, maroon, burgundy, coral, mustard, ochre, umber,
   sienna, sepia, khaki, olive, drab, sage, mint, emerald, indigo, ultramarine, cobalt, cerulean, lilac, charcoal,
   gunmetal, flesh, gloss, semi-gloss, satin, matt, matte, metallic, burnt umber|sienna|orange,
+`);
+
+/** Nouns that a number identifies: "size sixteen hooks". */
+export const NUMBER_LABELS = new PhraseSet(`
+  size, number, type, grade, cone, shade, surfacer, dot,
+`);
+
+/** Shown in capitals, whatever case the transcript has. */
+export const ACRONYMS = new PhraseSet(`
+  ca, pva, pla, petg, abs, asa, tpu, pvc, ptfe, mdf, osb, eva, xps, ipa, uv, dk, dmc, ykk, pcb, usb, xf, rlm,
 `);

@@ -15,8 +15,8 @@ export const UNITS = parseUnits(`
   ml/mil/milliliter/millilitre/cc l/liter/litre g/gram/gramme kg/kilo/kilogram mg/milligram oz/ounce lb/pound gallon/gal
   quart pint cup tsp/teaspoon tbsp/tablespoon ton/tonne carat mm/millimeter/millimetre cm/centimeter/centimetre
   m/meter/metre inch ft/foot/feet yard/yd bag bale ball bar batch block bobbin bottle box brick bucket bundle cake can
-  card carton cartridge coat coil cone drop hank jar layer length pack package packet pair piece pot reel roll sachet
-  sack scoop sheet skein slab spool stick strand strip tin tray tub tube wheelbarrow/barrow
+  card carton cartridge coat coil cone drop hank jar layer length pack package packet pair piece ply batt pot pump reel
+  roll sachet sack scoop sheet skein slab spool stick strand strip tin tray tub tube wheelbarrow/barrow
 `);
 
 export const TIME_UNITS = parseUnits('hour/hr/h minute/min');

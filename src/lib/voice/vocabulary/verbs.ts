@@ -23,11 +23,17 @@ export const CRAFT_VERBS = `
   throw/threw/thrown tidy tie tighten tile tin tint tool topcoat topstitch torque trace transfer transplant trim true
   tumble tune turn tweak undercoat undo/undid/undone redo/redid/redone unpick update upgrade upholster upload use vacuum
   varnish veneer wash water wax weather weave/wove/woven wedge weed weigh weld wetblock wetsand whipstitch whittle widen
-  wind/wound wipe wire wrap write/wrote/written do/done
+  wind/wound wipe wire wrap write/wrote/written do/done demould demold doublecheck heattreat ballast beam sandwich
+  populate refill shoot/shot strap band edgeband wetblend backrivet matchdrill heatform heatseal wetform wetmould
+  wetmold handstitch machinestitch machinequilt edgehighlight glosscoat flatcoat frenchpolish flushtrim
+  crosscut/crosscut firepolish coldwork whack bodge tone peg recap reflow breadboard magnetise magnetize sticker flute
+  cleco scuff sheathe fret hackle smock pleat ruche understitch interface notch gouge incise facet planish raise sweat
+  upset slit normalize normalise knurl flush lash whip rabbet resurface repoint render screed pave deadhead repot ladle
+  tease spike chainpiece paperpiece top fork
 `;
 
 export const OTHER_VERBS = `
-  allow appear arrive ask avoid be become/became begin/began/begun behave bend/bent bleed/bled blow/blew/blown boot bow
+  allow appear arrive ask avoid become/became begin/began/begun behave bend/bent bleed/bled blow/blew/blown boot bow
   break/broke/broken bring/brought bubble buckle bulge burn/burned/burnt buzz call carry catch/caught chatter chip
   choose/chose/chosen clog collapse come/came consider continue cool crack crash creak creep/crept cure curl decide
   derail die disappear discover drag drift drip droop drop dry eat/ate end fail fall/fell/fallen feel/felt fight/fought
@@ -39,5 +45,6 @@ export const OTHER_VERBS = `
   seem send/sent shift show/showed/shown shrink/shrank/shrunk sink/sank/sunk sit/sat skip slide/slid slip smell snag
   snap sound spend/spent spill/spilled/spilt split/split squeak stall stand/stood start stay stick/stuck stop stretch
   switch tackle take/took/taken tear/tore/torn tell/told think/thought touch trip try twist wait wander want warp watch
-  wear/wore/worn wobble wonder work
+  wear/wore/worn wobble wonder work be/been borrow bump waste slope hesitate spit stutter taste tip tilt collect source
+  shop swell/swelled/swollen hear/heard reboot misread/misread spring/sprang/sprung click crackle
 `;
