@@ -101,3 +101,17 @@ test('longest text', async ({ page }) => {
   await pressButton(page, 'Timeline');
   await captureScreen(page, 'timeline-long-text');
 });
+
+test('failed read at launch', async ({ page }) => {
+  await page.addInitScript(() => {
+    IDBObjectStore.prototype.get = new Proxy(IDBObjectStore.prototype.get, {
+      apply(getValue, objectStore, [key]) {
+        if (key === 'format') throw new Error('Simulated read failure');
+        return getValue.call(objectStore, key);
+      },
+    });
+  });
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await captureScreen(page, 'launch-error');
+});

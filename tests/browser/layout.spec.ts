@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+
+import { fillField, loadDemoData, pressButton, saveRecords, test } from '../support/browser';
+import { buildProject } from '../support/builders';
+import { enlargeText } from '../support/largeText';
+
+const KEYBOARD_HEIGHT = 260;
+
+test('Resume shows the next step, last session and recent materials without scrolling at 390×844', async ({ page }) => {
+  await loadDemoData(page);
+
+  await pressButton(page, /^1\/72 Spitfire/);
+
+  await expect(page.getByRole('checkbox', { name: /^Done/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Masking tape')).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('Session (live) at 320 pt with 200% text and an 80-character title', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test.beforeEach(async ({ page }) => {
+    await saveRecords(page, { projects: [buildProject({ title: 'W'.repeat(80) })] });
+    await pressButton(page, /^Start session on/);
+    await pressButton(page, 'Pause');
+    await enlargeText(page);
+  });
+
+  test('fits 23:59:59 beside the timer button', async ({ page }) => {
+    await page.evaluate(() => {
+      const { recordingStore, recordingActions } = globalThis.benchnote.stores;
+      recordingActions.correctElapsedTime(recordingStore.getRecordings()[0].sessionId, 86_399);
+    });
+
+    const timeBox = await page.getByRole('timer', { name: '23:59:59' }).boundingBox();
+    const buttonBox = await page.getByRole('button', { name: 'Continue' }).boundingBox();
+    expect(timeBox.x + timeBox.width).toBeLessThan(buttonBox.x);
+  });
+
+  test('shows the focused field, and finishes on the first tap, in the space above a keyboard', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 - KEYBOARD_HEIGHT });
+    await fillField(page, 'Note', 'Masked the canopy');
+    await expect(page.getByRole('textbox', { name: 'Note' })).toBeInViewport({ ratio: 1 });
+
+    await pressButton(page, 'Finish');
+
+    await expect(page.getByRole('alert')).toHaveText('Session saved');
+  });
+});
