@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { createBrowserFileStore } from './browserFileStore';
 import { browserStorage } from './browserStorage';
 import { browserSystem } from './browserSystem';

@@ -61,8 +61,11 @@ async function addProject(
   const createdAt = Math.min(nowMs, ...sessions.map((session) => getStartedAt(session, nowMs)));
 
   await Promise.all(sessions.map((session) => addSession(stores, projectId, session)));
+  const journal = stores.journalStore.getJournal();
+  const [coverPhoto] = journal.getSessions(projectId).flatMap((session) => journal.getPhotos(session.id));
+  const coverPhotoId = coverPhoto?.id ?? null;
   stores.journalStore.saveEdits({
-    projects: [createProject({ id: projectId, title, category, status, createdAt })],
+    projects: [createProject({ id: projectId, title, category, status, coverPhotoId, createdAt })],
     nextSteps: nextSteps.map((text, index) =>
       createNextStep({ id: createId(), projectId, text, createdAt: nowMs - index }),
     ),

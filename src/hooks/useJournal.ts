@@ -1,11 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
+import { useLastDefined } from './useLastDefined';
 import { useStores } from './useStores';
 import type { Journal } from '../domain/journal';
 
 /** Returns the journal and renders again after every change to it. */
 export function useJournal(): Journal {
   return useStore(useStores().journalStore.state, (state) => state.journal);
+}
+
+/** Like `useJournal`, but a screen that is covered by another ignores changes until it is focused again. */
+export function useScreenJournal(): Journal {
+  const { journalStore } = useStores();
+  const isFocused = useIsFocused();
+  return useLastDefined(useJournalValue((journal) => (isFocused ? journal : undefined))) ?? journalStore.getJournal();
 }
 
 /** Renders again only when the selected value changes. `selectValue` must return a record, a journal list or a primitive. */

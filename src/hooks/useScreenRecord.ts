@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { useGoBack } from './useGoBack';
 import { useJournalValue } from './useJournal';
+import { useLastDefined } from './useLastDefined';
 import type { Project } from '../domain/records';
 
 /**
@@ -12,14 +13,12 @@ import type { Project } from '../domain/records';
 export function useScreenRecord<Value>(record: Value | undefined): Value | undefined {
   const goBack = useGoBack();
   const isFocused = useIsFocused();
-  const [lastRecord, setLastRecord] = useState(record);
-  if (record !== undefined && record !== lastRecord) setLastRecord(record);
 
   useEffect(() => {
     if (record === undefined && isFocused) goBack();
   }, [record, isFocused, goBack]);
 
-  return record ?? lastRecord;
+  return useLastDefined(record);
 }
 
 export function useScreenProject(projectId: string): Project | undefined {

@@ -63,7 +63,8 @@ function EditProjectContent({ project }: { project: Project }) {
           value={form.input.nextStep}
           error={form.errors.nextStep}
           characterLimit={MAX_LENGTH.nextStep}
-          multiline
+          returnKeyType="done"
+          onSubmitLine={saveProject}
           onChangeText={(nextStep) => form.updateInput({ nextStep })}
         />
       </ScreenScrollView>

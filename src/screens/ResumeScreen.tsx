@@ -13,13 +13,13 @@ import { ResumeLayout } from '../components/resume/ResumeLayout';
 import { Screen } from '../components/ui/Screen';
 import type { Project } from '../domain/records';
 import { buildResume } from '../domain/resume';
-import { useJournal } from '../hooks/useJournal';
+import { useScreenJournal } from '../hooks/useJournal';
 import { useProjectAccess } from '../hooks/useProjectAccess';
 import { useScreenProject } from '../hooks/useScreenRecord';
 import type { ScreenProps } from '../navigation/routes';
 
 function ResumeContent({ project }: { project: Project }) {
-  const journal = useJournal();
+  const journal = useScreenJournal();
   const access = useProjectAccess(project);
   const resume = useMemo(() => buildResume(journal, project), [journal, project]);
   const hasSessions = resume.sessionCount > 0;

@@ -10,14 +10,14 @@ import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import type { Project } from '../domain/records';
 import { buildTimeline } from '../domain/timeline';
-import { useJournal } from '../hooks/useJournal';
+import { useScreenJournal } from '../hooks/useJournal';
 import { useProjectAccess } from '../hooks/useProjectAccess';
 import { useScreenProject } from '../hooks/useScreenRecord';
 import type { ScreenProps } from '../navigation/routes';
 
 function TimelineContent({ project }: { project: Project }) {
   const navigation = useNavigation();
-  const journal = useJournal();
+  const journal = useScreenJournal();
   const projectId = project.id;
   const isWritable = useProjectAccess(project) === 'writable';
   const timeline = useMemo(() => buildTimeline(journal, projectId), [journal, projectId]);

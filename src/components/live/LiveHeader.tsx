@@ -66,7 +66,7 @@ export function LiveHeader({ sessionId, projectId, startTime, hasTimer }: LiveHe
   const hasWriteFailed = useStore(useStores().storageStore.state, (state) => state.hasWriteFailed);
   const startText =
     getDayNumber(startTime) === getDayNumber(getToday()) ? formatTime(startTime) : formatDate(startTime);
-  const statusText = `Started ${startText} · ${hasWriteFailed ? 'Not saved' : 'Saved'}`;
+  const statusText = hasWriteFailed ? 'Not saved yet' : `Since ${startText} · Saved`;
 
   return (
     <Header

@@ -28,7 +28,7 @@ export function NoteField({ sessionId }: { sessionId: string }) {
       characterLimit={MAX_LENGTH.notes}
       countedText={combinedNotes}
       returnKeyType="send"
-      submitBehavior="submit"
+      inputClassName="max-h-28"
       trailing={
         <IconButton
           icon={ArrowUp02Icon}
@@ -40,7 +40,7 @@ export function NoteField({ sessionId }: { sessionId: string }) {
         />
       }
       onChangeText={(text) => entryActions.setInputs(sessionId, { noteText: text })}
-      onSubmitEditing={addNote}
+      onSubmitLine={addNote}
     />
   );
 }

@@ -29,7 +29,7 @@ export function PendingPhotoTile({ photo }: { photo: PendingPhoto }) {
     <View className="flex-1 items-center justify-center overflow-hidden rounded-photo bg-border">
       <Image
         source={{ uri: photo.sourceUri }}
-        alt="New photo"
+        accessibilityLabel="New photo"
         cachePolicy="none"
         enforceEarlyResizing
         style={StyleSheet.absoluteFill}

@@ -25,18 +25,22 @@ export function ListRow({ title, subtitle, value, leading, trailing, action, has
     <>
       {leading}
       <View className="flex-1">
-        <Text variant={subtitle ? 'label' : 'body'}>{title}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant={subtitle ? 'label' : 'body'} className="max-w-full">
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="label" className="max-w-full">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="meta" color="muted">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="label" className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {hasChevron && <Icon icon={ArrowRight01Icon} size={20} color="muted" />}
     </>

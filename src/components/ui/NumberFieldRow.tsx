@@ -37,7 +37,7 @@ export function NumberField(props: TextFieldProps) {
       selectTextOnFocus
       keyboardType="number-pad"
       placeholder="0"
-      className="w-12"
+      className="w-11"
       {...props}
     />
   );

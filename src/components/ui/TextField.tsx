@@ -28,6 +28,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   trailing?: ReactNode;
   className?: string;
   inputClassName?: string;
+  /** Makes this a one-line field that wraps, and is called in place of inserting a line break. */
+  onSubmitLine?: () => void;
 }
 
 export function TextField({
@@ -42,6 +44,8 @@ export function TextField({
   trailing,
   className = '',
   inputClassName = '',
+  onSubmitLine,
+  onChangeText,
   onFocus,
   onBlur,
   ...props
@@ -57,7 +61,7 @@ export function TextField({
   return (
     <View className={`gap-1.5 ${className}`}>
       {!isLabelHidden && (
-        <Text variant="chip" color="secondary">
+        <Text variant="chip" color="secondary" maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
       )}
@@ -80,6 +84,8 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          onChangeText={(text) => (onSubmitLine && text === `${props.value}\n` ? onSubmitLine() : onChangeText?.(text))}
+          {...(onSubmitLine && { multiline: true, submitBehavior: 'submit', onSubmitEditing: onSubmitLine })}
           {...props}
         />
         {trailing}

@@ -68,11 +68,9 @@ export function TextSheet({
         characterLimit={MAX_LENGTH[fieldName]}
         inputClassName="max-h-40"
         autoFocus
-        multiline
         returnKeyType="done"
-        submitBehavior="submit"
         onChangeText={handleChangeText}
-        onSubmitEditing={submitText}
+        onSubmitLine={submitText}
       />
       {children}
     </Sheet>

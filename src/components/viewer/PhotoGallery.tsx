@@ -37,7 +37,8 @@ function GalleryPage({ photo, frameSize }: { photo: Photo; frameSize: Size }) {
   return (
     <Image
       source={{ uri }}
-      alt={photo.caption ?? 'Photo'}
+      accessible
+      accessibilityLabel={photo.caption ?? 'Photo'}
       allowDownscaling={false}
       cachePolicy="none"
       transition={ANIMATION_DURATION_MS}

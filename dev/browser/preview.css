@@ -1,0 +1,14 @@
+/*
+ * In a browser, React Navigation hides a covered screen with `display: none`, which resets the measurements and scroll
+ * position of its lists. A phone keeps both, and so does this rule.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A phone's multi-line field grows with its text. */
+textarea {
+  field-sizing: content;
+  resize: none !important;
+}
