@@ -3,7 +3,7 @@ import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
 import { DARK_COLORS, getColorVariables, LIGHT_COLORS } from './src/constants/colors';
-import { FONT_FAMILIES, FONT_SIZES } from './src/constants/typography';
+import { FONT_FAMILIES, FONT_SIZES, INPUT_FONT_SIZE } from './src/constants/typography';
 
 export default {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
@@ -15,7 +15,7 @@ export default {
       ...Object.fromEntries(Object.keys(LIGHT_COLORS).map((name) => [name, `var(--color-${name})`])),
     },
     fontFamily: FONT_FAMILIES,
-    fontSize: FONT_SIZES,
+    fontSize: { ...FONT_SIZES, input: INPUT_FONT_SIZE },
     extend: { borderRadius: { photo: '12px', card: '16px', feature: '24px', sheet: '28px' } },
   },
   plugins: [

@@ -12,3 +12,9 @@ textarea {
   field-sizing: content;
   resize: none !important;
 }
+
+/* The field's container draws the focus ring. */
+input,
+textarea {
+  outline: none;
+}

@@ -13,3 +13,5 @@ export const FONT_SIZES: Record<string, [string, string]> = {
   body: ['14px', '21px'],
   meta: ['12px', '18px'],
 };
+
+export const INPUT_FONT_SIZE = '14px';

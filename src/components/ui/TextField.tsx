@@ -56,6 +56,8 @@ export function TextField({
   const hasCounter = characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO;
   const restingBorderClass = isFocused ? 'border-accent' : 'border-transparent';
   const shapeClass = isCompact ? 'rounded-photo bg-raised' : 'rounded-card bg-card';
+  // iOS draws a single-line field's text off-center if it has a line height.
+  const fontSizeClass = props.multiline || onSubmitLine ? 'text-body' : 'text-input';
   const textClass = isCompact ? 'min-h-[42px] px-1 py-2 font-label' : 'min-h-[49px] px-3.5 py-3.5 font-regular';
 
   return (
@@ -75,7 +77,7 @@ export function TextField({
           cursorColor={colors.accent}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           style={isCompact ? { textAlign: 'center' } : undefined}
-          className={`min-w-0 flex-1 text-body text-foreground outline-none placeholder:text-muted ${textClass} ${inputClassName}`}
+          className={`min-w-0 flex-1 text-foreground placeholder:text-muted ${fontSizeClass} ${textClass} ${inputClassName}`}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
