@@ -18,3 +18,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* Tailwind's browser reset gives an empty field a gray that is not one of the tokens. */
+:placeholder-shown {
+  color: var(--color-muted) !important;
+}
