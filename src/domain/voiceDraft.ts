@@ -8,6 +8,8 @@ import { formatItem, getItemMaterial, getListItems, type VoiceItem } from './voi
 export interface VoiceDraft {
   /** The text from which `items` were classified. */
   transcript: string;
+  /** False if any of `transcript` went under work because of its language. */
+  isEnglish: boolean;
   items: readonly VoiceItem[];
   hasEditedItems: boolean;
   spokenDurationSec: number | null;
@@ -18,6 +20,7 @@ export interface VoiceDraft {
 
 export const EMPTY_VOICE_DRAFT: VoiceDraft = {
   transcript: '',
+  isEnglish: true,
   items: [],
   hasEditedItems: false,
   spokenDurationSec: null,

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CoreStores } from './coreStores';
+import type { AppStores } from './appStores';
 import { createVoiceRecorderStore, type RecorderEndReason } from './voiceRecorderStore';
 import { createVoiceReviewStore } from './voiceReviewStore';
 import { getKnownMaterials } from '../domain/materials';
@@ -17,7 +17,7 @@ interface VoiceCaptureState {
 export type VoiceCaptureStore = ReturnType<typeof createVoiceCaptureStore>;
 
 /** The steps of one Voice capture screen. Nothing reaches the journal before `review.saveReview`. */
-export function createVoiceCaptureStore(stores: CoreStores, projectId: string) {
+export function createVoiceCaptureStore(stores: AppStores, projectId: string) {
   const { services, journalStore, entitlementStore, toastStore } = stores;
   const state = createStore<VoiceCaptureState>(() => ({ step: 'input', inputMode: 'record' }));
   const recorder = createVoiceRecorderStore(services, handleRecorderEnd);

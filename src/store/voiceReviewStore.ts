@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CoreStores } from './coreStores';
+import type { AppStores } from './appStores';
 import type { Undo } from './journalStore';
 import { createSessionFormStore } from './sessionFormStore';
 import { insertAt, removeById, upsertById } from '../domain/collections';
@@ -32,7 +32,7 @@ const getStartFields = (startedAt: number) => ({ startedAt, utcOffsetMin: getDev
 export type VoiceReviewStore = ReturnType<typeof createVoiceReviewStore>;
 
 /** The state of the voice review. A session form holds its photos and saves the session. */
-export function createVoiceReviewStore(stores: CoreStores, projectId: string) {
+export function createVoiceReviewStore(stores: AppStores, projectId: string) {
   const { services, journalStore, toastStore } = stores;
   const { createId, getCurrentTime } = services;
   const capturedAt = getCurrentTime();
@@ -57,6 +57,7 @@ export function createVoiceReviewStore(stores: CoreStores, projectId: string) {
     const parsed = await parseTranscript(appendedText ?? transcript, services.locale.languageTag, knownNames);
     state.setState({
       transcript,
+      isEnglish: baseDraft.isEnglish && parsed.isEnglish,
       items: [...baseDraft.items, ...parsed.items.map((fields) => ({ ...fields, id: createId() }))],
       hasEditedItems: baseDraft.hasEditedItems,
       spokenDurationSec: parsed.durationSec ?? baseDraft.spokenDurationSec,

@@ -1,13 +1,18 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LanguageBanner } from './LanguageBanner';
+import { useColors } from '../../hooks/useColors';
+import { useServices } from '../../hooks/useStores';
+import { canClassifyLanguage } from '../../lib/speech/parseTranscript';
 import { getTranscriptText } from '../../lib/speech/transcript';
 import type { VoiceRecorderStore } from '../../store/voiceRecorderStore';
 import { Text } from '../ui/Text';
 
 function SpeechPrompt({ isListening }: { isListening: boolean }) {
+  const { locale } = useServices();
   return (
     <View className="gap-2">
       <Text variant="title" style={styles.transcript}>
@@ -16,9 +21,15 @@ function SpeechPrompt({ isListening }: { isListening: boolean }) {
       <Text color="secondary" className="pb-2">
         Say what you did, what you used, what went wrong and what comes next, in any order.
       </Text>
-      <LanguageBanner />
+      {!canClassifyLanguage(locale.languageTag) && <LanguageBanner />}
     </View>
   );
+}
+
+/** Fades the lines that scroll out of view. */
+function TopFade() {
+  const { background } = useColors();
+  return <LinearGradient colors={[background, `${background}00`]} style={styles.topFade} />;
 }
 
 /** The text heard so far, followed by `children` and scrolled to its end. Words that may still change are muted. */
@@ -30,26 +41,31 @@ export function LiveTranscript({ recorder, children }: { recorder: VoiceRecorder
   const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      className="flex-1"
-      contentContainerClassName="grow justify-between gap-4 px-5 pb-3 pt-5"
-      onContentSizeChange={scrollToEnd}
-      onLayout={scrollToEnd}
-    >
-      {getTranscriptText(transcript) === '' ? (
-        <SpeechPrompt isListening={isListening} />
-      ) : (
-        <Text variant="title" style={styles.transcript}>
-          {finalText === '' ? '' : `${finalText} `}
-          <Text variant="title" color="muted" style={styles.transcript}>
-            {interimText}
+    <View className="flex-1">
+      <ScrollView
+        ref={scrollRef}
+        contentContainerClassName="grow justify-between gap-4 px-5 pb-3 pt-5"
+        onContentSizeChange={scrollToEnd}
+        onLayout={scrollToEnd}
+      >
+        {getTranscriptText(transcript) === '' ? (
+          <SpeechPrompt isListening={isListening} />
+        ) : (
+          <Text variant="title" style={styles.transcript}>
+            {finalText === '' ? '' : `${finalText} `}
+            <Text variant="title" color="muted" style={styles.transcript}>
+              {interimText}
+            </Text>
           </Text>
-        </Text>
-      )}
-      {children}
-    </ScrollView>
+        )}
+        {children}
+      </ScrollView>
+      <TopFade />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ transcript: { fontSize: 22, lineHeight: 31 } });
+const styles = StyleSheet.create({
+  transcript: { fontSize: 22, lineHeight: 31 },
+  topFade: { position: 'absolute', top: 0, left: 0, right: 0, height: 20, pointerEvents: 'none' },
+});

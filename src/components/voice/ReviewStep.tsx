@@ -41,6 +41,7 @@ function DurationButton({ review }: { review: VoiceReviewStore }) {
 export function ReviewStep({ capture, onSubmit }: StepProps) {
   const { review } = capture;
   const goBack = useGoBack();
+  const isEnglish = useStore(review.state, (draft) => draft.isEnglish);
   const isSaving = useStore(review.form.state, ({ status }) => status !== 'editing');
 
   return (
@@ -48,7 +49,7 @@ export function ReviewStep({ capture, onSubmit }: StepProps) {
     <View className="flex-1" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
       <Screen
         header={
-          <Header title="Check and save" subtitle="Nothing is saved yet" onBack={capture.closeReview}>
+          <Header title="Review" subtitle="Nothing is saved yet" onBack={capture.closeReview}>
             <DurationButton review={review} />
           </Header>
         }
@@ -61,7 +62,7 @@ export function ReviewStep({ capture, onSubmit }: StepProps) {
       >
         <ScreenScrollView>
           <TranscriptRow review={review} />
-          <LanguageBanner />
+          {!isEnglish && <LanguageBanner />}
           {VOICE_LIST_NAMES.map((listName) => (
             <ReviewList key={listName} review={review} listName={listName} />
           ))}

@@ -2,7 +2,6 @@ import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import { useStore } from 'zustand';
 
 import { CaptureHeader } from './CaptureHeader';
-import { LanguageBanner } from './LanguageBanner';
 import { RecorderBanner } from './RecorderBanner';
 import type { StepProps } from './stepProps';
 import { useStartRecording } from './useStartRecording';
@@ -10,6 +9,7 @@ import { getTypedTranscriptError, MAX_TYPED_TRANSCRIPT_LENGTH } from '../../doma
 import { Button } from '../ui/Button';
 import { Screen, ScreenFooter } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 export function TypeStep({ capture, project, onSubmit }: StepProps) {
@@ -50,7 +50,6 @@ export function TypeStep({ capture, project, onSubmit }: StepProps) {
         {hasBanner && <RecorderBanner endReason={endReason} />}
         <TextField
           label="How did the session go?"
-          placeholder="What you did, what you used, what went wrong and what comes next, in any order."
           value={text}
           error={error}
           characterLimit={MAX_TYPED_TRANSCRIPT_LENGTH}
@@ -60,7 +59,9 @@ export function TypeStep({ capture, project, onSubmit }: StepProps) {
           inputClassName="!min-h-[180px] max-h-64"
           onChangeText={recorder.setText}
         />
-        <LanguageBanner />
+        <Text variant="meta" color="muted">
+          Write what you did, what you used, what went wrong and what comes next, in any order.
+        </Text>
       </ScreenScrollView>
     </Screen>
   );

@@ -53,7 +53,7 @@ export const RECORDER_NOTICES: Record<RecorderEndReason, RecorderNotice> = {
     tone: 'issue',
     title: 'Speech isn’t available here',
     message:
-      'This phone can’t recognize your language offline, and Benchnote never sends audio away. You can type instead.',
+      'Dictation is off, or this phone can’t recognize your language offline. Benchnote never sends audio away, so type it instead.',
   },
   languageMissing: {
     icon: Download01Icon,

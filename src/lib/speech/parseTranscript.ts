@@ -6,10 +6,17 @@ interface ParsedTranscript {
   items: VoiceItemFields[];
   /** `null` if no duration was spoken. */
   durationSec: number | null;
+  /** If false, every item is work. */
+  isEnglish: boolean;
 }
 
 export function canClassifyLanguage(languageTag: string): boolean {
   return parseLanguageTag(languageTag).language === 'en';
+}
+
+function parseAsWork(transcript: string): ParsedTranscript {
+  const items = splitNotes(transcript).map((text) => createTextItem('work', text));
+  return { items, durationSec: null, isEnglish: false };
 }
 
 /** Loads the classifier on first use. In a language that it does not cover, each line of `transcript` is work. */
@@ -18,14 +25,17 @@ export async function parseTranscript(
   languageTag: string,
   knownMaterialNames: string[],
 ): Promise<ParsedTranscript> {
-  if (!canClassifyLanguage(languageTag)) {
-    return { items: splitNotes(transcript).map((text) => createTextItem('work', text)), durationSec: null };
-  }
+  if (!canClassifyLanguage(languageTag)) return parseAsWork(transcript);
 
-  const [{ classifyTranscript }, { findSpokenDurationSec }] = await Promise.all([
+  const [{ classifyTranscript }, { findSpokenDurationSec }, { isEnglish }, { tokenize }] = await Promise.all([
     import('../voice/classifyTranscript'),
     import('../voice/findSpokenDuration'),
+    import('../voice/isEnglish'),
+    import('../voice/tokenize'),
   ]);
+  // Typed text need not be in the language of languageTag.
+  if (!isEnglish(tokenize(transcript))) return parseAsWork(transcript);
+
   const { work, materials, issues, nextSteps } = classifyTranscript(transcript, knownMaterialNames);
   return {
     items: [
@@ -35,5 +45,6 @@ export async function parseTranscript(
       ...nextSteps.map((text) => createTextItem('nextSteps', text)),
     ],
     durationSec: findSpokenDurationSec(transcript),
+    isEnglish: true,
   };
 }
