@@ -17,7 +17,7 @@ export function PlanCard() {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-3 overflow-hidden rounded-feature bg-primary px-4 py-5">
       <GradientFill />
-      <View accessible className="shrink">
+      <View accessible className="min-w-[140px] flex-1">
         <Text variant="title" color="on-primary">
           {title}
         </Text>

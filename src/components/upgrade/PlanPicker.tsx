@@ -51,7 +51,7 @@ export function PlanPicker({ upgradeStore }: { upgradeStore: UpgradeStore }) {
         icon={Clock01Icon}
         tone="material"
         title="Your purchase is pending"
-        message={`It’s waiting for approval or payment. Pro turns on by itself once ${storefront.name} confirms it, so you can keep working.`}
+        message={`It’s waiting for approval or payment. Pro turns on by itself once ${storefront.name} confirms it.`}
       />
     );
   }

@@ -14,11 +14,9 @@ const FAILURE_MESSAGE = 'The purchase didn’t go through. Try again, or restore
 function PurchaseError() {
   useEffect(() => AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE), []);
   return (
-    <View className="rounded-photo bg-danger-tint px-3 py-2">
-      <Text role="alert" variant="chip" color="danger" className="text-center">
-        {FAILURE_MESSAGE}
-      </Text>
-    </View>
+    <Text role="alert" variant="chip" color="danger" className="text-center">
+      {FAILURE_MESSAGE}
+    </Text>
   );
 }
 

@@ -10,9 +10,10 @@ import { Screen } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 
 const MIN_COVER_HEIGHT = 56;
-const MAX_COVER_HEIGHT = 160;
+/** Relative to the window width. Larger covers would reach under the close button. */
+const MAX_COVER_HEIGHT_RATIO = 0.335;
 /** The height that everything but the covers needs in order to fit without scrolling. */
-const RESERVED_HEIGHT = 622;
+const RESERVED_HEIGHT = 600;
 /** Above this font scale the footer would leave too little room, so it scrolls with the content. */
 const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
 
@@ -20,13 +21,13 @@ const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
 export function UpgradeLayout({ footer, children }: { footer: ReactNode; children: ReactNode }) {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
-  const coverHeight = Math.min(MAX_COVER_HEIGHT, Math.max(MIN_COVER_HEIGHT, availableHeight));
+  const coverHeight = Math.min(width * MAX_COVER_HEIGHT_RATIO, Math.max(MIN_COVER_HEIGHT, availableHeight));
   const isFooterPinned = fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
 
   return (
-    <Screen isEdgeToEdge footer={isFooterPinned && <View className="px-4 pt-2">{footer}</View>}>
+    <Screen isEdgeToEdge footer={isFooterPinned && <View className="border-t border-border px-4 pt-3">{footer}</View>}>
       <View className="flex-1 bg-accent-tint" style={{ paddingTop: insets.top }}>
         <View className="py-3.5">
           <CoverFan height={coverHeight} />
