@@ -1,5 +1,25 @@
-import type { ReportServices } from '../../src/services/ReportServices';
+import { randomUUID } from 'node:crypto';
 
-export function createMemoryReportServices(_files: Map<string, Uint8Array>): ReportServices {
-  return {};
+import { createStandInPdf } from './createStandInPdf';
+import type { PdfPrinter } from '../../src/services/ReportServices';
+
+/** `files` is the device's disk, by URI. `printedDocuments` records the HTML of each print call. */
+export function createMemoryReportServices(files: Map<string, Uint8Array>) {
+  const printedDocuments: string[] = [];
+  const pdfPrinter: PdfPrinter = {
+    getFontUris: async () => ({}),
+    async readBase64(uri) {
+      const bytes = files.get(uri);
+      if (bytes === undefined) throw new Error(`No file at URI "${uri}"`);
+      return Buffer.from(bytes).toString('base64');
+    },
+    async printHtml(html, paper) {
+      printedDocuments.push(html);
+      const uri = `file:///cache/Print/${randomUUID()}.pdf`;
+      const bytes = await createStandInPdf(html, paper);
+      files.set(uri, bytes);
+      return { uri, byteCount: bytes.length };
+    },
+  };
+  return { pdfPrinter: { ...pdfPrinter, printedDocuments } };
 }

@@ -1,1 +1,24 @@
-export type ReportServices = object;
+/** In points: 72 to the inch. */
+export interface PaperSize {
+  widthPt: number;
+  heightPt: number;
+}
+
+export interface PrintedFile {
+  /** A temporary file, which the caller moves or removes. */
+  uri: string;
+  byteCount: number;
+}
+
+export interface PdfPrinter {
+  /** Returns the URIs of the app's font files, by family name. */
+  getFontUris(): Promise<Record<string, string>>;
+  /** Returns the contents of the file at `uri`, for a data URI. */
+  readBase64(uri: string): Promise<string>;
+  /** Prints without margins. `html` can load data URIs only. The promise may never settle. */
+  printHtml(html: string, paper: PaperSize): Promise<PrintedFile>;
+}
+
+export interface ReportServices {
+  pdfPrinter: PdfPrinter;
+}

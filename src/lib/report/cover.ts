@@ -1,0 +1,64 @@
+import { getContentWidthPt, LENGTHS_PT, type TextStyle } from './pageMetrics';
+import type { PhotoFrame } from './photoRows';
+import type { Report } from './report';
+import { estimateTextHeightPt } from './textMetrics';
+import { formatDuration } from '../../domain/duration';
+import { getTotalDurationSec } from '../../domain/projects';
+import { formatInteger } from '../../domain/text';
+import { getLocalStartTime } from '../../domain/time';
+
+const LARGE_TITLE: TextStyle = { fontSizePt: 42, lineHeightPt: 48 };
+const SMALL_TITLE: TextStyle = { fontSizePt: 27, lineHeightPt: 34 };
+/** Everything beneath the panel except the title: category, dates, totals and margins. */
+const DETAILS_HEIGHT_PT = 260;
+
+export interface Cover {
+  titleStyle: TextStyle;
+  /** The height of the full-width panel at the top. */
+  panelHeightPt: number;
+  /** Centered in the panel. */
+  photoFrame: PhotoFrame | null;
+  dateRange: string;
+  totals: { value: string; label: string }[];
+}
+
+function formatDateRange({ entries, dateFormatter }: Report): string {
+  const dates = [...entries.slice(0, 1), ...entries.slice(-1)].map(({ session }) =>
+    dateFormatter.formatFullDate(getLocalStartTime(session)),
+  );
+  return [...new Set(dates)].join(' to ');
+}
+
+/** Omits the totals that are zero. */
+function getTotals({ entries, photoCount }: Report): Cover['totals'] {
+  const durationSec = getTotalDurationSec(entries.map(({ session }) => session));
+  const getCountTotal = (count: number, noun: string) =>
+    count === 0 ? [] : [{ value: formatInteger(count), label: count === 1 ? noun : `${noun}s` }];
+  return [
+    ...(durationSec === 0 ? [] : [{ value: formatDuration(durationSec), label: 'at the bench' }]),
+    ...getCountTotal(entries.length, 'session'),
+    ...getCountTotal(photoCount, 'photo'),
+  ];
+}
+
+/** A landscape or square photo fills the panel. A portrait photo is shown whole, because filling would crop too much. */
+function getPhotoFrame({ coverPhoto: photo, paper }: Report, panelHeightPt: number): PhotoFrame | null {
+  if (photo === null) return null;
+  if (photo.width >= photo.height) return { photo, widthPt: paper.widthPt, heightPt: panelHeightPt };
+  const heightPt = panelHeightPt - LENGTHS_PT.pageMargin;
+  return { photo, widthPt: (heightPt * photo.width) / photo.height, heightPt };
+}
+
+export function buildCover(report: Report): Cover {
+  const { project, paper } = report;
+  const getTitleHeightPt = (style: TextStyle) => estimateTextHeightPt(project.title, style, getContentWidthPt(paper));
+  const titleStyle = getTitleHeightPt(LARGE_TITLE) <= 2 * LARGE_TITLE.lineHeightPt ? LARGE_TITLE : SMALL_TITLE;
+  const panelHeightPt = paper.heightPt - DETAILS_HEIGHT_PT - getTitleHeightPt(titleStyle);
+  return {
+    titleStyle,
+    panelHeightPt,
+    photoFrame: getPhotoFrame(report, panelHeightPt),
+    dateRange: formatDateRange(report),
+    totals: getTotals(report),
+  };
+}
