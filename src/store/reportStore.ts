@@ -1,0 +1,112 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CoreStores } from './coreStores';
+import type { ReportFile, ReportOutput } from '../lib/report/createReportFiles';
+import type { PhotoSize } from '../lib/report/photoRows';
+import type { Report } from '../lib/report/report';
+import type { ReportProgress } from '../lib/report/reportJob';
+import { createSerialQueue } from '../lib/serialQueue';
+import { isDiskFullError } from '../lib/storage/isDiskFullError';
+import type { FileStore } from '../services/FileStore';
+
+const REPORTS_DIRECTORY = 'reports';
+
+export type ReportStep =
+  | { name: 'options' }
+  | { name: 'printing'; progress: ReportProgress }
+  | { name: 'ready'; output: ReportOutput }
+  | { name: 'failed'; isDiskFull: boolean };
+
+interface ReportState {
+  photoSize: PhotoSize;
+  /** Exclusions are stored, so that a session that arrives by sync is included. */
+  excludedSessionIds: ReadonlySet<string>;
+  step: ReportStep;
+}
+
+/**
+ * Runs at launch and before each report, not after sharing: on Android the receiving app reads the file after the
+ * share sheet has closed. A failed removal loses nothing and is repeated, so it is not reported.
+ */
+export async function removeReportFiles(cacheFiles: FileStore): Promise<void> {
+  await Promise.allSettled([cacheFiles.removeDirectory(REPORTS_DIRECTORY)]);
+}
+
+export type ReportStore = ReturnType<typeof createReportStore>;
+
+/** The state of one Report screen. */
+export function createReportStore({ services, entitlementStore, toastStore }: CoreStores) {
+  const { system } = services;
+  const state = createStore<ReportState>(() => ({
+    photoSize: 'medium',
+    excludedSessionIds: new Set(),
+    step: { name: 'options' },
+  }));
+  // A print call cannot be interrupted, so a new job waits for a cancelled one to end.
+  const runSerially = createSerialQueue();
+  let abortController: AbortController | undefined;
+
+  function toggleSession(sessionId: string): void {
+    const excludedSessionIds = new Set(state.getState().excludedSessionIds);
+    if (!excludedSessionIds.delete(sessionId)) excludedSessionIds.add(sessionId);
+    state.setState({ excludedSessionIds });
+  }
+
+  async function shareFile({ uri, fileName }: ReportFile): Promise<void> {
+    try {
+      await system.shareFile({ uri, fileName, mimeType: 'application/pdf' });
+    } catch {
+      toastStore.showError('Couldn’t open the share sheet. Try again.');
+    }
+  }
+
+  async function runJob(report: Report, signal: AbortSignal): Promise<ReportStep> {
+    const allowScreenOff = system.keepScreenOn();
+    try {
+      const { createReportFiles } = await import('../lib/report/createReportFiles');
+      await removeReportFiles(services.cacheFiles);
+      const directory = `${REPORTS_DIRECTORY}/${services.createId()}`;
+      const onProgress = (progress: ReportProgress) => {
+        if (!signal.aborted) state.setState({ step: { name: 'printing', progress } });
+      };
+      return { name: 'ready', output: await createReportFiles({ report, services, directory, signal, onProgress }) };
+    } catch (error) {
+      return { name: 'failed', isDiskFull: isDiskFullError(error) };
+    } finally {
+      allowScreenOff();
+    }
+  }
+
+  /** Opens the share sheet if the report is one file. Several files are shared one by one from the screen. */
+  async function createPdf(report: Report): Promise<void> {
+    if (!entitlementStore.isPro() || state.getState().step.name === 'printing') return;
+    abortController = new AbortController();
+    const { signal } = abortController;
+    state.setState({ step: { name: 'printing', progress: { label: 'Preparing the cover', fraction: 0 } } });
+
+    const step = await runSerially(() => runJob(report, signal));
+    if (signal.aborted) return;
+    state.setState({ step });
+    if (step.name !== 'ready') return;
+
+    system.playHaptic('success');
+    const [firstFile, ...otherFiles] = step.output.files;
+    if (firstFile !== undefined && otherFiles.length === 0) await shareFile(firstFile);
+  }
+
+  /** Cancels the job in progress, if there is one. */
+  function returnToOptions(): void {
+    abortController?.abort();
+    state.setState({ step: { name: 'options' } });
+  }
+
+  return {
+    state,
+    setPhotoSize: (photoSize: PhotoSize) => state.setState({ photoSize }),
+    setExcludedSessions: (sessionIds: string[]) => state.setState({ excludedSessionIds: new Set(sessionIds) }),
+    toggleSession,
+    createPdf,
+    shareFile,
+    returnToOptions,
+  };
+}
