@@ -11,7 +11,7 @@ module.exports = withNativeWind(
   { ...getDefaultConfig(__dirname), watchFolders: [repositoryRoot] },
   {
     input: path.join(repositoryRoot, 'src/global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BillingSection } from './BillingSection';
 import { SyncSection } from './SyncSection';
@@ -42,10 +42,16 @@ export function DevMenu({ fakes }: { fakes: DevFakes }) {
   return (
     <Touchable
       aria-label="Dev menu"
-      className="absolute left-0 top-[45%] h-16 w-4 justify-center"
+      style={styles.touchTarget}
       onPress={() => openOverlay(<DevMenuSheet fakes={fakes} />)}
     >
-      <View className="h-12 w-1.5 rounded-r-full bg-issue" />
+      <View className="bg-issue" style={styles.handle} />
     </Touchable>
   );
 }
+
+// Tailwind generates only the classes that src/ uses.
+const styles = StyleSheet.create({
+  touchTarget: { position: 'absolute', left: 0, top: '45%', width: 16, height: 64, justifyContent: 'center' },
+  handle: { width: 6, height: 48, borderTopRightRadius: 6, borderBottomRightRadius: 6 },
+});
