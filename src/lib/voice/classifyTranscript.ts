@@ -1,10 +1,10 @@
-import type { Category } from './clause';
-import { extractMaterials, type SpokenMaterial } from './extractMaterials';
-import { formatTokens } from './formatTokens';
-import { isEnglish } from './isEnglish';
-import { mergeClauses } from './mergeClauses';
+import { mergeClauses } from './classifying/mergeClauses';
+import { extractMaterials, type SpokenMaterial } from './materials/extractMaterials';
 import { parseClauses } from './parseClauses';
-import { tokenize } from './tokenize';
+import type { Category } from './splitting/clause';
+import { formatTokens } from './tokens/formatTokens';
+import { isEnglish } from './tokens/isEnglish';
+import { tokenize } from './tokens/tokenize';
 import { collapseWhitespace } from '../../domain/text';
 
 export type { SpokenMaterial };

@@ -1,10 +1,10 @@
-import type { ClassifiedClause } from './clause';
-import { isCraftVerb } from './lexicon';
+import { readAmount } from './amounts/readAmount';
+import { readNumber } from './amounts/readNumber';
 import { parseClauses } from './parseClauses';
-import { readAmount } from './readAmount';
-import { readNumber } from './readNumber';
-import { getNextToken, hasTag, hasWord, type Token } from './token';
-import { tokenize } from './tokenize';
+import type { ClassifiedClause } from './splitting/clause';
+import { isCraftVerb } from './tokens/lexicon';
+import { getNextToken, hasTag, hasWord, type Token } from './tokens/token';
+import { tokenize } from './tokens/tokenize';
 import {
   NON_WORK_PREFIXES,
   NON_WORK_SUFFIXES,

@@ -1,4 +1,4 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 /** Words directly before a duration that make it working time in any clause. */
 export const WORKING_CUES = new PhraseSet(

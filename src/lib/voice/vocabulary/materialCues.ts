@@ -1,4 +1,4 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 /** Words directly before a noun phrase which say that it was used. */
 export const USAGE_CONTEXTS = new PhraseSet(`
@@ -47,7 +47,7 @@ export const PARTITIVES = new PhraseSet(`
 export const ADDING_CONTEXTS = new PhraseSet(`
   fitted, installed, added, attached, inserted, mounted, replaced, laid, planted, sowed, strung, threaded,
   ironed|fused on?, put|swapped|soldered|set in|on?, popped|dropped|pressed|sewed|glued|screwed|wired|stuck in|on,
-  soldered all,
+  soldered all, changed, put up|down,
 `);
 
 /** Prepositions that introduce a material or a tool. */
@@ -63,4 +63,5 @@ export const VAGUE_PARTITIVES = new PhraseSet(`
 /** Material words that as often name an action or something else, so they need a modifier or a cue. */
 export const AMBIGUOUS_MATERIALS = new PhraseSet(`
   sand, wash, polish, spray, slip, mesh, film, solution, cleaner, card, grit, tissue, hide, lead, lime, lawn, mud, soil,
+  clear,
 `);

@@ -1,4 +1,4 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 const COATINGS = `
   paint+, spray paint, primer, undercoat, topcoat, clear coat, clearcoat, varnish, lacquer, shellac, poly, polyurethane,
@@ -10,7 +10,7 @@ const COATINGS = `
   glitter, mica, antifouling, antifoul, gelcoat, conditioner, vinegar, bleach, acid, ferric chloride, sandpaper, grit,
   wet and dry, rub n buff, shop|paper towel+, kitchen roll, tack cloth+, wipes, scotch-brite, micro-mesh, emery, spray,
   wax|oil|satin|gloss finish, kiln wash, mordant, alum, madder, borax, etchant, bluing, cold blue, whitewash, hairspray,
-  dullcote, limewash, sanding|flap|cutting|grinding disc+|belt+,
+  dullcote, limewash, sanding|flap|cutting|grinding disc+|belt+, clear,
 `;
 
 const ADHESIVES = `
@@ -27,7 +27,7 @@ const WOOD = `
   purpleheart, wenge, zebrawood, bubinga, cocobolo, acacia, sycamore, chestnut, butternut, basswood, limewood, boxwood,
   balsa, bamboo, cork, burl, rattan, cane, reed, willow, kerfing, purfling, decking, flooring, skirting,
   two by four+|six+, 2x4+, micarta, paulownia, obeche, jelutong, jarrah, koa, mesquite, locust, hornbeam, hazel, holly,
-  laburnum, hemlock, aspen, ipe, osage, lignum vitae, sitka, driftwood,
+  laburnum, hemlock, aspen, ipe, osage, lignum vitae, sitka, driftwood, bone, antler, abalone, mother of pearl,
 `;
 
 const METALS_AND_PLASTICS = `
@@ -70,7 +70,8 @@ const BUILDING_AND_GARDEN = `
   cutting fluid|oil, hardcore, sub-base, postcrete, screed, render, stucco, cladding, siding, coving, architrave,
   baseboard+, beading, quarter round, conduit, romex, pex, twin and earth, flashing tape, roofing felt, rockwool,
   celotex, backer board, joint compound, slabs, flagstone+, pebbles, cobbles, sod, bone meal, leaf mould|mold, netting,
-  chicken wire, lichen, moss, sisal, vapour|vapor barrier,
+  chicken wire, lichen, moss, sisal, vapour|vapor barrier, sandstone, limestone, granite, marble, soapstone, alabaster,
+  self leveller|leveler, crown moulding|molding, butyl,
 `;
 
 const COUNTABLE_PARTS = `

@@ -1,4 +1,4 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 export const TOOLS = new PhraseSet(`
   tool+, machine+, jig+, template+, saw+,

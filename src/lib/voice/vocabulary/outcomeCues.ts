@@ -1,4 +1,4 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 export const NEGATIONS = new PhraseSet(`
   not, never, no, nothing, none, without, zero, hardly, neither, nor,

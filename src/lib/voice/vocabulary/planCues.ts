@@ -1,19 +1,20 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 /** Phrases that state an intention or a need. */
 export const PLAN_CUES = new PhraseSet(`
   need+, want+, wanna, gotta, gonna, have|has|got to <adverb>? <baseVerb>, ought to, going to <adverb>? <baseVerb>,
-  will, shall, should, must, might, may, lets, would like|love|better, i|we could <adverb>? <baseVerb>, could do with,
-  could use|try, then|now i|we can, plan+|planning|hoping|hope|intend|aim|aiming to|on|is|for, idea|goal|aim is,
-  thinking of|about, tempted to, time to <baseVerb>, remember, remind me, reminder, not forget, note to self, make sure,
-  be sure to, todo, to do list, shopping list, on the|my list, still got|have, yet to, worth <gerund>,
-  next step+|job+|thing|task+|stage|move, job|one for another|later|tomorrow|next, ready for|to, then it is,
-  all that is left, what is left, last thing|job|step is, only thing left, waiting for|on, on order,
+  will, shall, should, must, might, may, lets, would like|love|better, could do with, could use|try, then|now i|we can,
+  plan+|planning|hoping|hope|intend|aim|aiming to|on|is|for, idea|goal|aim is, thinking of|about, tempted to,
+  time to <baseVerb>, remember, remind me, reminder, not forget, note to self, make sure, be sure to, todo, to do list,
+  shopping list, on the|my list, still got|have, yet to, worth <gerund>, next step+|job+|thing|task+|stage|move,
+  job|one for another|later|tomorrow|next, ready for|to, then it is, all that is left, what is left,
+  last thing|job|step is, only thing left, waiting for|on, on order,
   maybe|perhaps|probably just? cut|put|set|fit|cast|split, am|are thinking, not|never get|got|gotten around|round? to,
   that is first, not started|touched|done it|them? yet, for another day|time|session|night|evening, for later,
   see how|if|whether|what, is|are needed|required, in order $, just the <noun>|<gerund> now, worth a try|go|shot,
   is|are going back, have not done|started|touched|tried|tested|decided, had better, better get|order|buy|check,
-  let it|them|that dry|cure|sit|set|rest|hang|settle|harden,
+  let it|them|that dry|cure|sit|set|rest|hang|settle|harden, still needed|required|outstanding,
+  remaining work|job+|task+, did not have|get time|round to, i|we could just|always|probably|maybe|also? <baseVerb>,
 `);
 
 /** Phrases that contain a plan cue but refer to the past, deny a need or only predict. */
@@ -24,7 +25,7 @@ export const FALSE_PLAN_CUES = new PhraseSet(`
   will|should hold|last|show|notice, we will see, not remember, should $, should be $, than it should, i want|need $,
   must say|admit, wants to curl|twist|lift|roll|pull|wander, where|when it|there|they should, than it|they should,
   i|and|to let, not get it|them to, to see how|if|whether|what, not see, to make sure, should be <number>,
-  is going to be fun|interesting|great|fine, i|we could not,
+  is going to be fun|interesting|great|fine,
 `);
 
 /** Predicates that mark their subject as outstanding: "decals still to do". */

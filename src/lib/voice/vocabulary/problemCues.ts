@@ -1,4 +1,4 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 /** Phrases that state a problem in any clause, including one about what the speaker did. */
 export const MISTAKE_CUES = new PhraseSet(`
@@ -18,6 +18,7 @@ export const MISTAKE_CUES = new PhraseSet(`
   managed to break|snap|crack|drop|lose|burn|scratch|tear|spill|knock,
   went right|straight? through the bottom|side|wall|veneer|top, hit a nail|pipe|knot|root|rock|void|wire|cable,
   twisted the join, on me $, the other way round|around, losing a|stitches, there is|are|was no <noun>? <noun> left|in,
+  opposite way|direction,
 `);
 
 /** Nouns that name a defect. They state no problem as the object of work: "filled the gaps". */
@@ -93,7 +94,7 @@ export const PROBLEM_EVENTS = new PhraseSet(`
 /** Verbs after which a defect is reported, not repaired: "found a crack". */
 export const DISCOVERY_VERBS = new PhraseSet(`
   found, noticed, spotted, saw, discovered, realised, realized, got, getting, had, having, hit, left, made, ended,
-  caused, ran, came, went, turned, looked, felt, thought, picked, developed,
+  caused, ran, came, went, turned, looked, felt, thought, picked, developed, managed,
 `);
 
 /** Weak cues, which mark a statement about a thing as a problem unless it also reports success. */

@@ -1,4 +1,4 @@
-import { PhraseSet } from '../PhraseSet';
+import { PhraseSet } from './PhraseSet';
 
 /** Makers and product lines of materials. */
 export const BRANDS = new PhraseSet(`

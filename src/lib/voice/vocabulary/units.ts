@@ -1,5 +1,5 @@
-import { addSuffixS } from '../inflection';
-import { PhraseSet } from '../PhraseSet';
+import { addSuffixS } from './inflection';
+import { PhraseSet } from './PhraseSet';
 
 /** Maps each spelling of an entry such as "g/gram", and its plural, to the first spelling. */
 function parseUnits(source: string): Map<string, string> {

@@ -1,4 +1,4 @@
-import type { Tag } from '../token';
+import type { Tag } from '../tokens/token';
 
 const ADJECTIVES = `
   new old fresh big small little large tiny huge long short wide narrow thick thin deep shallow high low heavy hard soft
@@ -11,7 +11,7 @@ const ADJECTIVES = `
   gorgeous beautiful brilliant crisp snug visible obvious massive minor major few several leftover medium regular usual
   faulty noisy wavy baggy runny lopsided porous shut open okay ok alright own annoying amazing frustrating stainless
   mild raw pure natural invisible coarse dusty higher undersize oversize floating silent faster quieter louder thinner
-  curly bare wiggly woolly prickly oily smelly scaly early
+  curly bare wiggly woolly prickly oily smelly scaly early opposite
 `;
 
 const ADVERBS = `

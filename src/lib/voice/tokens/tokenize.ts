@@ -1,0 +1,94 @@
+import { getDefaultTag } from './lexicon';
+import type { Punctuation, Token } from './token';
+import { FALSE_FILLERS, FILLERS } from '../vocabulary/fillers';
+
+const WORDS_BY_CONTRACTION = new Map(
+  Object.entries({ nt: 'not', ll: 'will', ve: 'have', re: 'are', m: 'am', d: 'would', s: 'is' }),
+);
+const WORDS_BY_NEGATED_STEM = new Map(Object.entries({ wo: 'will', ca: 'can', ai: 'is' }));
+
+const CONTRACTION = /^(?!let['’]s)([a-z-]{1,30}?)(n['’]t|['’](?:ll|ve|re|m|d|s))\W{0,4}$/i;
+/** Typed text often omits the apostrophe: "didnt", "ive". */
+const UNMARKED_CONTRACTION = /^((?:do|does|did|is|are|was|has|have|could|wo|ca)(?=nt)|i(?=m|ve))(nt|m|ve)\W{0,4}$/i;
+const ABBREVIATION = /^(approx|oz|lbs?|ft|yds?|tsp|tbsp|e\.g|i\.e|vs|dr|mr|st)\.$/i;
+const PUNCTUATION_ONLY = /^[-–—•*.,;:!?…]+$/;
+/** The repetition counts are bounded so that a long run of punctuation is matched in linear time. */
+const EDGE_PUNCTUATION = /^["'“‘([]{1,4}|["'”’)\].,;:!?…–—]{1,8}$/g;
+
+/** Accents, apostrophes, and hyphens other than that of a code such as "XF-62". */
+const IGNORED_CHARACTERS = /[\u0300-\u036f]|['’]|-(?!\d)/g;
+
+function getPunctuation(text: string): Punctuation {
+  if (/[.!?;…。]["'”’)\]]?$/.test(text) && !ABBREVIATION.test(text)) return 'period';
+  return /([,:–—]["'”’)\]]?|^-+)$/.test(text) ? 'comma' : 'none';
+}
+
+function normalizeWord(text: string): string {
+  if (text === '&') return 'and';
+  return text.toLowerCase().normalize('NFD').replace(EDGE_PUNCTUATION, '').replace(IGNORED_CHARACTERS, '');
+}
+
+function createToken(text: string, word: string, isAttached = false): Token {
+  return { text, word, tag: getDefaultTag(word), punctuation: getPunctuation(text), isAttached };
+}
+
+/** Returns one token for `text`, or one for each part of a contraction or a hyphenated number. */
+function createTokens(text: string): Token[] {
+  const [, stem, suffix] = CONTRACTION.exec(text) ?? UNMARKED_CONTRACTION.exec(text) ?? [];
+  if (stem !== undefined && suffix !== undefined) {
+    return [
+      createToken(stem, WORDS_BY_NEGATED_STEM.get(stem.toLowerCase()) ?? normalizeWord(stem)),
+      createToken(text.slice(stem.length), WORDS_BY_CONTRACTION.get(normalizeWord(suffix)) ?? suffix, true),
+    ];
+  }
+
+  const [, ...parts] = /^([a-z]+-)([a-z]+\W?)$/i.exec(text) ?? [];
+  const partTokens = parts.map((part, index) => createToken(part, normalizeWord(part), index > 0));
+  const isHyphenatedNumber = partTokens.length > 0 && partTokens.every(({ tag }) => tag === 'number');
+  return isHyphenatedNumber ? partTokens : [createToken(text, normalizeWord(text))];
+}
+
+function tokenizeLine(line: string): Token[] {
+  const tokens: Token[] = [];
+  for (const text of line.replace(/[—…]/g, '$& ').match(/\S+/g) ?? []) {
+    const previousToken = tokens.at(-1);
+    if (!PUNCTUATION_ONLY.test(text)) tokens.push(...createTokens(text));
+    else if (previousToken?.punctuation === 'none') {
+      previousToken.text += ` ${text}`;
+      previousToken.punctuation = getPunctuation(text);
+    }
+  }
+
+  const lastToken = tokens.at(-1);
+  if (lastToken !== undefined) lastToken.punctuation = 'period';
+  return tokens;
+}
+
+/** Returns `token` with the punctuation that it has once the following `filler` is removed. */
+function mergePunctuation(token: Token, filler: Token): Token {
+  if (filler.punctuation === 'period') return { ...token, punctuation: 'period' };
+  // Both commas of "I, um, glued it" belong to the filler; the first of "glue, um, screws" separates a list.
+  const isFillerComma = filler.punctuation === 'comma' && token.text.endsWith(',') && token.tag !== 'noun';
+  return isFillerComma ? { ...token, text: token.text.slice(0, -1), punctuation: 'none' } : token;
+}
+
+function removeFillers(tokens: readonly Token[]): Token[] {
+  const keptTokens: Token[] = [];
+  let fillerEndIndex = 0;
+  tokens.forEach((token, index) => {
+    const isLiteral = FALSE_FILLERS.matchesAt(tokens, index) || FALSE_FILLERS.matchesAt(tokens, index - 1);
+    if (!isLiteral) fillerEndIndex = Math.max(fillerEndIndex, index + FILLERS.getMatchLength(tokens, index));
+    if (index >= fillerEndIndex) {
+      keptTokens.push(token);
+      return;
+    }
+    const previousToken = keptTokens.pop();
+    if (previousToken !== undefined) keptTokens.push(mergePunctuation(previousToken, token));
+  });
+  return keptTokens;
+}
+
+/** Splits `text` into tokens with their default tags, without fillers. A line break ends a sentence. */
+export function tokenize(text: string): Token[] {
+  return removeFillers(text.split('\n').flatMap(tokenizeLine));
+}
