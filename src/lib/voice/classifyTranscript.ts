@@ -1,10 +1,10 @@
 import { mergeClauses } from './classifying/mergeClauses';
+import { isEnglish } from './isEnglish';
 import { extractMaterials, type SpokenMaterial } from './materials/extractMaterials';
 import { parseClauses } from './parseClauses';
 import type { Category } from './splitting/clause';
+import { tokenize } from './tokenize';
 import { formatTokens } from './tokens/formatTokens';
-import { isEnglish } from './tokens/isEnglish';
-import { tokenize } from './tokens/tokenize';
 import { collapseWhitespace } from '../../domain/text';
 
 export type { SpokenMaterial };

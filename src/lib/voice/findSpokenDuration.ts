@@ -2,9 +2,9 @@ import { readAmount } from './amounts/readAmount';
 import { readNumber } from './amounts/readNumber';
 import { parseClauses } from './parseClauses';
 import type { ClassifiedClause } from './splitting/clause';
+import { tokenize } from './tokenize';
 import { isCraftVerb } from './tokens/lexicon';
 import { getNextToken, hasTag, hasWord, type Token } from './tokens/token';
-import { tokenize } from './tokens/tokenize';
 import {
   NON_WORK_PREFIXES,
   NON_WORK_SUFFIXES,

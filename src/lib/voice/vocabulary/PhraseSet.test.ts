@@ -1,5 +1,5 @@
 import { PhraseSet } from './PhraseSet';
-import { tokenize } from '../tokens/tokenize';
+import { tokenize } from '../tokenize';
 
 it.each([
   ['came|fell off', 'fell off', 2],

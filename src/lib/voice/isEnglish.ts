@@ -1,7 +1,7 @@
-import type { Token } from './token';
-import { MATERIALS } from '../vocabulary/materials';
-import { ABSTRACT_NOUNS, TOOLS, WORKPIECE_PARTS } from '../vocabulary/nonMaterials';
-import { BRANDS, COLORS } from '../vocabulary/productNames';
+import type { Token } from './tokens/token';
+import { MATERIALS } from './vocabulary/materials';
+import { ABSTRACT_NOUNS, TOOLS, WORKPIECE_PARTS } from './vocabulary/nonMaterials';
+import { BRANDS, COLORS } from './vocabulary/productNames';
 
 /** A shorter text can consist of English words that are all outside the vocabulary. */
 const MIN_TOKEN_COUNT = 6;

@@ -1,6 +1,6 @@
-import { getDefaultTag } from './lexicon';
-import type { Punctuation, Token } from './token';
-import { FALSE_FILLERS, FILLERS } from '../vocabulary/fillers';
+import { getDefaultTag } from './tokens/lexicon';
+import type { Punctuation, Token } from './tokens/token';
+import { FALSE_FILLERS, FILLERS } from './vocabulary/fillers';
 
 const WORDS_BY_CONTRACTION = new Map(
   Object.entries({ nt: 'not', ll: 'will', ve: 'have', re: 'are', m: 'am', d: 'would', s: 'is' }),
