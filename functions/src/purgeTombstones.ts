@@ -10,7 +10,7 @@ interface PurgedCollection {
 }
 
 /** Children come before their parents, so that one run purges a whole deleted project. */
-export const PURGED_COLLECTIONS: PurgedCollection[] = [
+const PURGED_COLLECTIONS: PurgedCollection[] = [
   { name: 'photos' },
   { name: 'materialUses' },
   { name: 'issues' },
