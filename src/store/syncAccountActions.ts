@@ -7,7 +7,7 @@ import type { SyncBackend } from '../services/SyncBackend';
 import { getSyncErrorCode } from '../services/SyncError';
 
 const ERROR_MESSAGES = {
-  unavailable: 'Couldn’t reach the sync service. Check your connection and try again.',
+  unavailable: 'Couldn’t reach the sync service. Check your connection.',
   refused: 'That sign-in wasn’t accepted. Your journal is still on this phone.',
   accountMismatch: 'That’s a different account. Choose the one you sync with.',
 };
@@ -30,6 +30,7 @@ export function createSyncAccountActions({ storageStore, toastStore }: CoreStore
     request: (backend: SyncBackend) => Promise<void>,
   ): Promise<void> {
     if (state.getState().operation !== null) return;
+    toastStore.dismissToast();
     state.setState({ operation, deletedCount: 0 });
     await callBackend(request);
     state.setState({ operation: null });

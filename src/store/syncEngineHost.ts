@@ -1,6 +1,7 @@
 import type { CoreStores } from './coreStores';
 import type { RecordingStore } from './recordingStore';
 import { createReplacedNotesStore } from './replacedNotesStore';
+import type { Recording } from '../domain/recording';
 import { isTimerRunning } from '../domain/timer';
 import { createSessionVersions, type StoredSessionVersions } from '../lib/sync/sessionVersions';
 import { EMPTY_CHECKPOINT, type LocalJournal } from '../lib/sync/syncContext';
@@ -8,6 +9,9 @@ import { startSyncEngine, type SyncEngine } from '../lib/sync/syncEngine';
 import type { EngineStatus } from '../lib/sync/syncStatus';
 import type { RemoteJournal } from '../services/RemoteJournal';
 import type { Unsubscribe } from '../services/System';
+
+const findRunningSessionId = ({ recordings }: { recordings: Recording[] }) =>
+  recordings.find(({ timer }) => isTimerRunning(timer))?.sessionId;
 
 export type SyncEngineHost = ReturnType<typeof createSyncEngineHost>;
 
@@ -25,7 +29,7 @@ export function createSyncEngineHost(stores: CoreStores, recordingStore: Recordi
     applyChanges: journalStore.applyChanges,
     onChange: (listener) => journalStore.state.subscribe(({ lastChanges }) => listener(lastChanges)),
     flushWrites: storageStore.flushWrites,
-    getRunningSessionId: () => recordingStore.getRecordings().find(({ timer }) => isTimerRunning(timer))?.sessionId,
+    getRunningSessionId: () => findRunningSessionId(recordingStore.getState()),
     addReplacedNotes: replacedNotes.addLines,
     schedulePhotoRemoval: photoFileStore.scheduleRemoval,
     notifyFilesChanged: photoFileStore.notifyFilesChanged,
@@ -47,7 +51,10 @@ export function createSyncEngineHost(stores: CoreStores, recordingStore: Recordi
       onStatusChange,
     );
     // Pausing the timer releases the draft's deferred duration.
-    stopSignal.addEventListener('abort', recordingStore.state.subscribe(engine.pushChanges));
+    const unsubscribe = recordingStore.state.subscribe((state, previousState) => {
+      if (findRunningSessionId(state) !== findRunningSessionId(previousState)) engine.pushChanges();
+    });
+    stopSignal.addEventListener('abort', unsubscribe);
     return engine;
   }
 

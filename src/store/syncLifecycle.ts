@@ -63,6 +63,7 @@ export function createSyncLifecycle({ services, storageStore, toastStore }: Core
   async function observeAccount(): Promise<void> {
     const { account, operation } = state.getState();
     if (account === null || operation !== null) return;
+    if (services.syncProvider === null) return setAccount(null);
 
     stopSync();
     controller = new AbortController();

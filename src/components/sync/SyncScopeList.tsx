@@ -19,7 +19,7 @@ export function SyncScopeList() {
         />
         <ListRow
           title="Photos stay on this phone"
-          subtitle="To take them to another phone, export a backup."
+          subtitle="Export a backup to move them."
           leading={<IconTile icon={Image01Icon} tone="material" />}
           hasChevron
           onPress={() => navigation.navigate('ExportBackup')}

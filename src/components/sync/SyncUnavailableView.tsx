@@ -13,7 +13,7 @@ export function SyncUnavailableView() {
     <Screen header={<Header title="Sync" />}>
       <ScreenScrollView>
         <EmptyState
-          illustration="offline"
+          illustration="backup"
           title="Sync off"
           message="This version of Benchnote doesn’t include sync. A backup takes your journal to another phone."
         >

@@ -1,5 +1,3 @@
-import { FirebaseError } from 'firebase/app';
-
 import { SyncError, type SyncErrorCode } from '../../services/SyncError';
 
 /** Every other Firestore and Auth error code is a refusal. */
@@ -20,8 +18,9 @@ const SYNC_CODES_BY_FIREBASE_CODE: Record<string, SyncErrorCode> = {
 
 export function convertError(error: unknown): SyncError {
   if (error instanceof SyncError) return error;
-  const code = error instanceof FirebaseError ? SYNC_CODES_BY_FIREBASE_CODE[error.code] : undefined;
-  return new SyncError(code ?? 'refused', error);
+  // Not `instanceof FirebaseError`: a phone bundle has two copies of that class, and Firestore extends the other one.
+  const firebaseCode = typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
+  return new SyncError(SYNC_CODES_BY_FIREBASE_CODE[firebaseCode] ?? 'refused', error);
 }
 
 /** Returns a version of `request` that rejects only with a `SyncError`. */
