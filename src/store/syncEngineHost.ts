@@ -29,7 +29,7 @@ export function createSyncEngineHost(stores: CoreStores, recordingStore: Recordi
     applyChanges: journalStore.applyChanges,
     onChange: (listener) => journalStore.state.subscribe(({ lastChanges }) => listener(lastChanges)),
     flushWrites: storageStore.flushWrites,
-    getRunningSessionId: () => findRunningSessionId(recordingStore.getState()),
+    getRunningSessionId: () => findRunningSessionId(recordingStore.state.getState()),
     addReplacedNotes: replacedNotes.addLines,
     schedulePhotoRemoval: photoFileStore.scheduleRemoval,
     notifyFilesChanged: photoFileStore.notifyFilesChanged,
