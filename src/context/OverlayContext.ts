@@ -1,10 +1,16 @@
 import { createContext, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+/** Closing an `unsaved` overlay discards input. A `prompt` has a caller that waits for the user's answer. */
+export type OverlayStatus = 'default' | 'unsaved' | 'prompt';
+
 export interface OverlayControls {
   /** Shows `content` above all screens. Its props are fixed at this call; live data must come from a store. */
   openOverlay(content: ReactElement): void;
   closeAllOverlays(): void;
+  /** Does not ask before discarding input: check `hasUnsavedOverlay` first. */
+  closeOverlaysExceptPrompts(): void;
+  hasUnsavedOverlay(): boolean;
 }
 
 export interface CurrentOverlay {
@@ -13,6 +19,7 @@ export interface CurrentOverlay {
   closeOverlay(): void;
   /** Closes the overlay and runs `action`, unless it is already closing: a double tap submits once. */
   closeWithAction(action: () => void): void;
+  setStatus(status: OverlayStatus): void;
 }
 
 export const OverlayControlsContext = createContext<OverlayControls | null>(null);

@@ -3,7 +3,12 @@ import { Keyboard, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS } from '../../constants/layout';
-import { CurrentOverlayContext, OverlayControlsContext, type OverlayControls } from '../../context/OverlayContext';
+import {
+  CurrentOverlayContext,
+  OverlayControlsContext,
+  type OverlayControls,
+  type OverlayStatus,
+} from '../../context/OverlayContext';
 
 interface OverlayEntry {
   id: number;
@@ -16,9 +21,13 @@ interface OverlayLayerProps {
   isTopmost: boolean;
   onClose: (id: number) => void;
   onClosed: (id: number) => void;
+  onStatusChange: (id: number, status: OverlayStatus) => void;
 }
 
-function OverlayLayer({ entry: { id, content, isClosing }, isTopmost, onClose, onClosed }: OverlayLayerProps) {
+const findTopmostEntry = (entries: OverlayEntry[]) => entries.findLast((entry) => !entry.isClosing);
+
+function OverlayLayer({ entry, isTopmost, onClose, onClosed, onStatusChange }: OverlayLayerProps) {
+  const { id, content, isClosing } = entry;
   const progress = useSharedValue(0);
   const hasClosed = useRef(false);
   const overlay = useMemo(() => {
@@ -28,8 +37,9 @@ function OverlayLayer({ entry: { id, content, isClosing }, isTopmost, onClose, o
       onClose(id);
       action?.();
     }
-    return { progress, closeOverlay: () => closeWithAction(), closeWithAction };
-  }, [progress, onClose, id]);
+    const setStatus = (status: OverlayStatus) => onStatusChange(id, status);
+    return { progress, closeOverlay: () => closeWithAction(), closeWithAction, setStatus };
+  }, [progress, onClose, onStatusChange, id]);
 
   useEffect(() => {
     progress.set(withTiming(isClosing ? 0 : 1, { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) }));
@@ -53,18 +63,23 @@ function OverlayLayer({ entry: { id, content, isClosing }, isTopmost, onClose, o
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const lastId = useRef(0);
-  const topmostEntry = entries.findLast((entry) => !entry.isClosing);
+  const statusById = useRef(new Map<number, OverlayStatus>());
+  const topmostEntry = findTopmostEntry(entries);
 
-  const closeEntries = useCallback((id?: number) => {
-    Keyboard.dismiss();
-    setEntries((current) =>
-      current.map((entry) => (id === undefined || entry.id === id ? { ...entry, isClosing: true } : entry)),
-    );
-  }, []);
-  const removeEntry = useCallback(
-    (id: number) => setEntries((current) => current.filter((entry) => entry.id !== id)),
+  const setEntryStatus = useCallback(
+    (id: number, status: OverlayStatus) => void statusById.current.set(id, status),
     [],
   );
+  const closeEntries = useCallback((shouldClose: (id: number) => boolean) => {
+    Keyboard.dismiss();
+    for (const id of statusById.current.keys()) if (shouldClose(id)) statusById.current.delete(id);
+    setEntries((current) => current.map((entry) => (shouldClose(entry.id) ? { ...entry, isClosing: true } : entry)));
+  }, []);
+  const closeEntry = useCallback((closedId: number) => closeEntries((id) => id === closedId), [closeEntries]);
+  const removeEntry = useCallback((id: number) => {
+    statusById.current.delete(id);
+    setEntries((current) => current.filter((entry) => entry.id !== id));
+  }, []);
 
   const controls = useMemo<OverlayControls>(
     () => ({
@@ -72,10 +87,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         Keyboard.dismiss();
         const newEntry = { id: ++lastId.current, content, isClosing: false };
         // A double tap would open the same component twice.
-        const isDuplicate = (entry: OverlayEntry) => !entry.isClosing && entry.content.type === content.type;
-        setEntries((current) => (current.slice(-1).some(isDuplicate) ? current : [...current, newEntry]));
+        setEntries((current) =>
+          findTopmostEntry(current)?.content.type === content.type ? current : [...current, newEntry],
+        );
       },
-      closeAllOverlays: () => closeEntries(),
+      closeAllOverlays: () => closeEntries(() => true),
+      closeOverlaysExceptPrompts: () => closeEntries((id) => statusById.current.get(id) !== 'prompt'),
+      hasUnsavedOverlay: () => [...statusById.current.values()].includes('unsaved'),
     }),
     [closeEntries],
   );
@@ -90,8 +108,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           key={entry.id}
           entry={entry}
           isTopmost={entry === topmostEntry}
-          onClose={closeEntries}
+          onClose={closeEntry}
           onClosed={removeEntry}
+          onStatusChange={setEntryStatus}
         />
       ))}
     </OverlayControlsContext>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -18,9 +18,9 @@ const DISMISS_VELOCITY = 800;
 interface SheetProps {
   title: string;
   description?: string;
-  /** Dismissing the sheet then asks first. */
+  /** Dismissing the sheet, or following a link, then asks first. */
   hasUnsavedChanges?: boolean;
-  /** Called when the user dismisses the sheet, and not when its content closes it. */
+  /** Called when the user dismisses the sheet, and not when its content closes it. With it, a link leaves the sheet open. */
   onDismiss?: () => void;
   /** Stays visible beneath the scrolling content. */
   footer?: ReactNode;
@@ -31,12 +31,16 @@ interface SheetProps {
 
 /** A bottom sheet. Render it in a component passed to `openOverlay`. */
 export function Sheet({ title, description, hasUnsavedChanges, onDismiss, footer, hasList, children }: SheetProps) {
-  const { progress, closeOverlay } = useCurrentOverlay();
+  const { progress, closeOverlay, setStatus } = useCurrentOverlay();
   const confirmDiscard = useConfirmDiscard();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardOffset = useReanimatedKeyboardAnimation().height;
   const dragOffset = useSharedValue(0);
+
+  const uneditedStatus = onDismiss ? 'prompt' : 'default';
+  const status = hasUnsavedChanges ? 'unsaved' : uneditedStatus;
+  useEffect(() => setStatus(status), [status, setStatus]);
 
   function dismissSheet() {
     closeOverlay();
