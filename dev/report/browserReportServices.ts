@@ -1,5 +1,5 @@
 import { getFontUris } from '../../src/platform/report/getFontUris';
-import type { PaperSize, PrintedFile, ReportServices } from '../../src/services/ReportServices';
+import type { PaperSize, ReportServices } from '../../src/services/ReportServices';
 
 const PIXELS_PER_POINT = 2.5;
 const JPEG_QUALITY = 0.85;
@@ -25,7 +25,7 @@ async function rasterizePage(elements: Element[], { widthPt, heightPt }: PaperSi
   return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
 }
 
-async function printHtml(html: string, paper: PaperSize): Promise<PrintedFile> {
+async function printHtml(html: string, paper: PaperSize): Promise<string> {
   const { PDFDocument } = await import('@cantoo/pdf-lib');
   const source = new DOMParser().parseFromString(html, 'text/html');
   const output = await PDFDocument.create();
@@ -33,8 +33,7 @@ async function printHtml(html: string, paper: PaperSize): Promise<PrintedFile> {
     const image = await output.embedJpg(await rasterizePage([...source.querySelectorAll('style'), page], paper));
     output.addPage([paper.widthPt, paper.heightPt]).drawImage(image, { width: paper.widthPt, height: paper.heightPt });
   }
-  const blob = new Blob([new Uint8Array(await output.save())]);
-  return { uri: URL.createObjectURL(blob), byteCount: blob.size };
+  return URL.createObjectURL(new Blob([new Uint8Array(await output.save())]));
 }
 
 /** A web page cannot print to a file, so this printer makes a PDF with one picture for each page. */

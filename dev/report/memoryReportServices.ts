@@ -16,9 +16,8 @@ export function createMemoryReportServices(files: Map<string, Uint8Array>) {
     async printHtml(html, paper) {
       printedDocuments.push(html);
       const uri = `file:///cache/Print/${randomUUID()}.pdf`;
-      const bytes = await createStandInPdf(html, paper);
-      files.set(uri, bytes);
-      return { uri, byteCount: bytes.length };
+      files.set(uri, await createStandInPdf(html, paper));
+      return uri;
     },
   };
   return { pdfPrinter: { ...pdfPrinter, printedDocuments } };

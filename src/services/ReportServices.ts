@@ -4,19 +4,16 @@ export interface PaperSize {
   heightPt: number;
 }
 
-export interface PrintedFile {
-  /** A temporary file, which the caller moves or removes. */
-  uri: string;
-  byteCount: number;
-}
-
 export interface PdfPrinter {
   /** Returns the URIs of the app's font files, by family name. */
   getFontUris(): Promise<Record<string, string>>;
   /** Returns the contents of the file at `uri`, for a data URI. */
   readBase64(uri: string): Promise<string>;
-  /** Prints without margins. `html` can load data URIs only. The promise may never settle. */
-  printHtml(html: string, paper: PaperSize): Promise<PrintedFile>;
+  /**
+   * Prints without margins and returns the URI of a temporary file, which the caller moves or removes.
+   * `html` can load data URIs only. The promise may never settle.
+   */
+  printHtml(html: string, paper: PaperSize): Promise<string>;
 }
 
 export interface ReportServices {

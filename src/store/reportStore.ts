@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { CoreStores } from './coreStores';
+import type { BackupTask, Progress } from '../lib/backup/backupTask';
+import { createTaskRunner } from '../lib/backup/taskRunner';
 import type { ReportFile, ReportOutput } from '../lib/report/createReportFiles';
 import type { PhotoSize } from '../lib/report/photoRows';
 import type { Report } from '../lib/report/report';
-import type { ReportProgress } from '../lib/report/reportJob';
-import { createSerialQueue } from '../lib/serialQueue';
 import { isDiskFullError } from '../lib/storage/isDiskFullError';
 import type { FileStore } from '../services/FileStore';
 
@@ -13,7 +13,7 @@ const REPORTS_DIRECTORY = 'reports';
 
 export type ReportStep =
   | { name: 'options' }
-  | { name: 'printing'; progress: ReportProgress }
+  | { name: 'printing'; progress: Progress }
   | { name: 'ready'; output: ReportOutput }
   | { name: 'failed'; isDiskFull: boolean };
 
@@ -42,9 +42,8 @@ export function createReportStore({ services, entitlementStore, toastStore }: Co
     excludedSessionIds: new Set(),
     step: { name: 'options' },
   }));
-  // A print call cannot be interrupted, so a new job waits for a cancelled one to end.
-  const runSerially = createSerialQueue();
-  let abortController: AbortController | undefined;
+  const { runTask, cancelTasks } = createTaskRunner(system);
+  const setStep = (step: ReportStep) => state.setState({ step });
 
   function toggleSession(sessionId: string): void {
     const excludedSessionIds = new Set(state.getState().excludedSessionIds);
@@ -60,44 +59,32 @@ export function createReportStore({ services, entitlementStore, toastStore }: Co
     }
   }
 
-  async function runJob(report: Report, signal: AbortSignal): Promise<ReportStep> {
-    const allowScreenOff = system.keepScreenOn();
-    try {
-      const { createReportFiles } = await import('../lib/report/createReportFiles');
-      await removeReportFiles(services.cacheFiles);
-      const directory = `${REPORTS_DIRECTORY}/${services.createId()}`;
-      const onProgress = (progress: ReportProgress) => {
-        if (!signal.aborted) state.setState({ step: { name: 'printing', progress } });
-      };
-      return { name: 'ready', output: await createReportFiles({ report, services, directory, signal, onProgress }) };
-    } catch (error) {
-      return { name: 'failed', isDiskFull: isDiskFullError(error) };
-    } finally {
-      allowScreenOff();
-    }
+  async function writeFiles(report: Report, task: BackupTask): Promise<ReportOutput> {
+    const { createReportFiles } = await import('../lib/report/createReportFiles');
+    await removeReportFiles(services.cacheFiles);
+    return createReportFiles({ ...task, report, services, directory: `${REPORTS_DIRECTORY}/${services.createId()}` });
   }
 
   /** Opens the share sheet if the report is one file. Several files are shared one by one from the screen. */
   async function createPdf(report: Report): Promise<void> {
     if (!entitlementStore.isPro() || state.getState().step.name === 'printing') return;
-    abortController = new AbortController();
-    const { signal } = abortController;
-    state.setState({ step: { name: 'printing', progress: { label: 'Preparing the cover', fraction: 0 } } });
+    setStep({ name: 'printing', progress: { label: 'Preparing the cover', fraction: 0 } });
+    const output = await runTask((task) => writeFiles(report, task), {
+      onProgress: (progress) => setStep({ name: 'printing', progress }),
+      onError: (error) => setStep({ name: 'failed', isDiskFull: isDiskFullError(error) }),
+    });
+    if (output === undefined) return;
 
-    const step = await runSerially(() => runJob(report, signal));
-    if (signal.aborted) return;
-    state.setState({ step });
-    if (step.name !== 'ready') return;
-
+    setStep({ name: 'ready', output });
     system.playHaptic('success');
-    const [firstFile, ...otherFiles] = step.output.files;
+    const [firstFile, ...otherFiles] = output.files;
     if (firstFile !== undefined && otherFiles.length === 0) await shareFile(firstFile);
   }
 
   /** Cancels the job in progress, if there is one. */
   function returnToOptions(): void {
-    abortController?.abort();
-    state.setState({ step: { name: 'options' } });
+    cancelTasks();
+    setStep({ name: 'options' });
   }
 
   return {

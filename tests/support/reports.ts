@@ -23,7 +23,7 @@ export const buildReportJob = (report, services, overrides = {}) => ({
   services,
   directory: `reports/${randomUUID()}`,
   signal: new AbortController().signal,
-  onProgress: () => undefined,
+  reportProgress: () => undefined,
   ...overrides,
 });
 

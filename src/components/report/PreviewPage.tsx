@@ -4,7 +4,7 @@ import { PreviewPhoto } from './PreviewPhoto';
 import { PreviewText } from './PreviewText';
 import type { Block } from '../../lib/report/blocks';
 import { LENGTHS_PT, TEXT_STYLES } from '../../lib/report/pageMetrics';
-import { generatePages } from '../../lib/report/pagination';
+import { getSamplePage } from '../../lib/report/pagination';
 import type { Report } from '../../lib/report/report';
 
 function PreviewBlock({ block, scale }: { block: Block; scale: number }) {
@@ -48,12 +48,10 @@ function PreviewBlock({ block, scale }: { block: Block; scale: number }) {
   }
 }
 
-/** The first page after the cover, from the same layout as the PDF. */
 export function PreviewPage({ report, scale }: { report: Report; scale: number }) {
-  const [firstPage] = generatePages(report);
   return (
     <View style={{ padding: LENGTHS_PT.pageMargin * scale }}>
-      {firstPage?.blocks.map((block, index) => (
+      {getSamplePage(report)?.blocks.map((block, index) => (
         <View key={index} style={{ marginTop: block.marginTopPt * scale, height: block.heightPt * scale }}>
           <PreviewBlock block={block} scale={scale} />
         </View>

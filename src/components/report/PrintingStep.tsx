@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import { ReportFrame, type ReportStepProps } from './ReportFrame';
 import { ReportPreview } from './ReportPreview';
-import type { ReportProgress } from '../../lib/report/reportJob';
+import type { Progress } from '../../lib/backup/backupTask';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ProgressBar } from '../ui/ProgressBar';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
 
-export function PrintingStep({ report, store, progress }: ReportStepProps & { progress: ReportProgress }) {
+export function PrintingStep({ report, store, progress }: ReportStepProps & { progress: Progress }) {
   return (
     <ReportFrame report={report}>
       <ScreenScrollView>

@@ -8,6 +8,7 @@ import { ReportPreview } from './ReportPreview';
 import { formatCount } from '../../domain/text';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSingleTap } from '../../hooks/useSingleTap';
+import { formatByteCount } from '../../lib/backup/formatByteCount';
 import type { ReportOutput } from '../../lib/report/createReportFiles';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -51,7 +52,7 @@ export function ReadyStep({ report, store, output }: ReportStepProps & { output:
                 aria-label={`Share ${file.fileName}`}
                 leading={<IconTile icon={Pdf01Icon} tone="accent" />}
                 title={file.fileName}
-                subtitle={`${formatCount(file.pageCount, 'page')} · ${(file.byteCount / 1e6).toFixed(1)} MB`}
+                subtitle={`${formatCount(file.pageCount, 'page')} · ${formatByteCount(file.byteCount)}`}
                 trailing={<Icon icon={Share08Icon} size={20} color="accent" />}
                 onPress={() => shareFile(file)}
               />

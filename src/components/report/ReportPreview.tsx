@@ -13,7 +13,7 @@ const PANEL_PADDING = 16;
 const PAGE_GAP = 12;
 const MAX_PAGE_WIDTH = 220;
 
-/** The cover and the first page in miniature. It is memoized because its parents render at each step of progress. */
+/** The cover and a sample page in miniature. It is memoized because its parents render at each step of progress. */
 export const ReportPreview = memo(function ReportPreview({ report }: { report: Report }) {
   const windowWidth = useWindowDimensions().width;
   const width = Math.min(MAX_PAGE_WIDTH, (windowWidth - PAGE_GAP) / 2 - GUTTER - PANEL_PADDING);
@@ -40,7 +40,7 @@ export const ReportPreview = memo(function ReportPreview({ report }: { report: R
     <View
       accessible
       role="img"
-      aria-label={`Preview of the cover and first page, with ${report.photoSize} photos`}
+      aria-label={`Preview of the cover and a page, with ${report.photoSize} photos`}
       className={`flex-row ${panelClass}`}
       style={{ minHeight, gap: PAGE_GAP }}
     >

@@ -11,11 +11,14 @@ const LARGE_TITLE: TextStyle = { fontSizePt: 42, lineHeightPt: 48 };
 const SMALL_TITLE: TextStyle = { fontSizePt: 27, lineHeightPt: 34 };
 /** Everything beneath the panel except the title: category, dates, totals and margins. */
 const DETAILS_HEIGHT_PT = 260;
+const GRID_SPACING_PT = 35;
 
 export interface Cover {
   titleStyle: TextStyle;
   /** The height of the full-width panel at the top. */
   panelHeightPt: number;
+  /** SVG path data for the grid of a cutting mat, which shows wherever no photo covers the panel. */
+  gridPath: string;
   /** Centered in the panel. */
   photoFrame: PhotoFrame | null;
   dateRange: string;
@@ -49,6 +52,13 @@ function getPhotoFrame({ coverPhoto: photo, paper }: Report, panelHeightPt: numb
   return { photo, widthPt: (heightPt * photo.width) / photo.height, heightPt };
 }
 
+function getGridPath(widthPt: number, heightPt: number): string {
+  return Array.from({ length: Math.ceil(widthPt / GRID_SPACING_PT) }, (_, index) => {
+    const offsetPt = (index + 0.5) * GRID_SPACING_PT;
+    return `M${offsetPt} 0v${heightPt}M0 ${offsetPt}h${widthPt}`;
+  }).join('');
+}
+
 export function buildCover(report: Report): Cover {
   const { project, paper } = report;
   const getTitleHeightPt = (style: TextStyle) => estimateTextHeightPt(project.title, style, getContentWidthPt(paper));
@@ -57,6 +67,7 @@ export function buildCover(report: Report): Cover {
   return {
     titleStyle,
     panelHeightPt,
+    gridPath: getGridPath(paper.widthPt, panelHeightPt),
     photoFrame: getPhotoFrame(report, panelHeightPt),
     dateRange: formatDateRange(report),
     totals: getTotals(report),

@@ -125,7 +125,7 @@ it.each([
   const { runJob } = await setUpJob(buildRecords(2, photosPerSession));
   const labels = new Set();
 
-  await runJob({ onProgress: ({ label }) => labels.add(label) });
+  await runJob({ reportProgress: ({ label }) => labels.add(label) });
 
   expect([...labels]).toEqual(expectedLabels);
 });
@@ -154,10 +154,10 @@ it('leaves no file when the second batch fails', async () => {
 it('stops at the next photo and leaves no file when it is aborted', async () => {
   const { device, runJob } = await setUpJob(buildRecords(1, 30));
   const controller = new AbortController();
-  const onProgress = jest.fn(({ label }) => label === 'Photo 26 of 30' && controller.abort());
+  const reportProgress = jest.fn(({ label }) => label === 'Photo 26 of 30' && controller.abort());
 
-  await expect(runJob({ signal: controller.signal, onProgress })).rejects.toThrow('aborted');
+  await expect(runJob({ signal: controller.signal, reportProgress })).rejects.toThrow('aborted');
 
-  expect(onProgress.mock.lastCall[0].label).toBe('Photo 26 of 30');
+  expect(reportProgress.mock.lastCall[0].label).toBe('Photo 26 of 30');
   expect(listCacheFiles(device)).toEqual([]);
 });

@@ -2,11 +2,14 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { getReportFileName } from './fileName';
 import { packGroups } from './packGroups';
-import { printBatches, type PrintedBatch } from './printBatches';
-import { PRINT_PROGRESS_FRACTION, throwIfAborted, type ReportJob } from './reportJob';
+import { printBatches } from './printBatches';
+import type { ReportJob } from './reportJob';
+import { createSubtask } from '../backup/backupTask';
 
 /** Merging holds about three times the output in memory. */
 const MAX_FILE_BYTE_COUNT = 50_000_000;
+/** The part of the progress bar that printing takes. Merging takes the rest. */
+const PRINT_PROGRESS_FRACTION = 0.9;
 
 export interface ReportFile {
   uri: string;
@@ -21,16 +24,24 @@ export interface ReportOutput {
   missingPhotoCount: number;
 }
 
-const sumByteCounts = (batches: readonly PrintedBatch[]) => batches.reduce((sum, batch) => sum + batch.byteCount, 0);
+/** Returns the batch paths of each output file. */
+function groupBatches({ services }: ReportJob, batchPaths: readonly string[]): string[][] {
+  const batches = batchPaths.map((path) => ({ path, byteCount: services.cacheFiles.getByteCount(path) }));
+  const groups = packGroups(
+    batches,
+    (group) => group.reduce((sum, { byteCount }) => sum + byteCount, 0) <= MAX_FILE_BYTE_COUNT,
+  );
+  return groups.map((group) => group.map(({ path }) => path));
+}
 
-/** Merges `batches` into one file and removes them. */
-async function mergeBatches(job: ReportJob, batches: readonly PrintedBatch[], fileName: string): Promise<ReportFile> {
+/** Merges the files at `batchPaths` into one, and removes them. */
+async function mergeBatches(job: ReportJob, batchPaths: readonly string[], fileName: string): Promise<ReportFile> {
   const { cacheFiles } = job.services;
   const output = await PDFDocument.create();
   output.setTitle(job.report.project.title);
   output.setCreator('Benchnote');
-  for (const { path } of batches) {
-    throwIfAborted(job);
+  for (const path of batchPaths) {
+    job.signal.throwIfAborted();
     const source = await PDFDocument.load(await cacheFiles.readBytes(path));
     for (const page of await output.copyPages(source, source.getPageIndices())) output.addPage(page);
     await cacheFiles.removeFile(path);
@@ -46,16 +57,17 @@ async function mergeBatches(job: ReportJob, batches: readonly PrintedBatch[], fi
 /** Writes the report's PDF files to `job.directory`. If it fails or is aborted, it removes that directory and rejects. */
 export async function createReportFiles(job: ReportJob): Promise<ReportOutput> {
   try {
-    const { batches, missingPhotoCount } = await printBatches(job);
-    const batchGroups = packGroups(batches, (group) => sumByteCounts(group) <= MAX_FILE_BYTE_COUNT);
+    const printJob = { ...job, ...createSubtask(job, 0, PRINT_PROGRESS_FRACTION) };
+    const { batchPaths, missingPhotoCount } = await printBatches(printJob);
+    const batchGroups = groupBatches(job, batchPaths);
     const files: ReportFile[] = [];
     for (const [index, group] of batchGroups.entries()) {
       const fraction = PRINT_PROGRESS_FRACTION + ((1 - PRINT_PROGRESS_FRACTION) * index) / batchGroups.length;
-      job.onProgress({ label: 'Putting the pages together', fraction });
+      job.reportProgress({ label: 'Putting the pages together', fraction });
       const fileName = getReportFileName(job.report.project.title, index, batchGroups.length);
       files.push(await mergeBatches(job, group, fileName));
     }
-    throwIfAborted(job);
+    job.signal.throwIfAborted();
     return { files, missingPhotoCount };
   } catch (error) {
     await job.services.cacheFiles.removeDirectory(job.directory);

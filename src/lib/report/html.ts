@@ -10,7 +10,6 @@ import { formatCount } from '../../domain/text';
 export type PhotoData = ReadonlyMap<string, string>;
 
 const ISSUE_LABELS = { open: 'Open issue', resolved: 'Resolved' };
-const COVER_GRID_SPACING_PT = 35;
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -72,20 +71,11 @@ export function renderPage({ project }: Report, { blocks, pageNumber }: Page, ph
   </section>`;
 }
 
-/** The grid of a cutting mat, which shows wherever no photo covers the panel. */
-function renderCoverGrid(widthPt: number, heightPt: number): string {
-  const lines = Array.from({ length: Math.ceil(widthPt / COVER_GRID_SPACING_PT) }, (_, index) => {
-    const offsetPt = (index + 0.5) * COVER_GRID_SPACING_PT;
-    return `M${offsetPt} 0v${heightPt}M0 ${offsetPt}h${widthPt}`;
-  });
-  return `<svg viewBox="0 0 ${widthPt} ${heightPt}"><path d="${lines.join('')}"/></svg>`;
-}
-
 export function renderCover({ project, paper }: Report, cover: Cover, photoBase64: string | null): string {
   const { panelHeightPt, photoFrame } = cover;
   return `<section class="page cover">
     <div class="cover-panel" style="height: ${panelHeightPt}pt">
-      ${renderCoverGrid(paper.widthPt, panelHeightPt)}
+      <svg viewBox="0 0 ${paper.widthPt} ${panelHeightPt}"><path d="${cover.gridPath}"/></svg>
       ${photoFrame === null || photoBase64 === null ? '' : renderImage(photoFrame, photoBase64)}
     </div>
     <div class="cover-details">

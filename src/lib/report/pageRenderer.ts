@@ -2,7 +2,7 @@ import { buildCover } from './cover';
 import { renderCover, renderPage } from './html';
 import { getPhotoFrames, type Page } from './pagination';
 import type { PhotoFrame } from './photoRows';
-import { PRINT_PROGRESS_FRACTION, throwIfAborted, type ReportJob } from './reportJob';
+import type { ReportJob } from './reportJob';
 import { formatInteger } from '../../domain/text';
 import { isDiskFullError } from '../storage/isDiskFullError';
 
@@ -11,7 +11,7 @@ const PIXELS_PER_POINT = 3;
 
 /** Returns the photo at print size as base64 JPEG data, or `null` if its file is absent or cannot be decoded. */
 async function encodePhoto(job: ReportJob, { photo, widthPt, heightPt }: PhotoFrame): Promise<string | null> {
-  throwIfAborted(job);
+  job.signal.throwIfAborted();
   const { cacheFiles, imageEncoder, pdfPrinter } = job.services;
   const sourceUri = job.report.getPhotoUri(photo.id);
   if (sourceUri === null) return null;
@@ -43,8 +43,7 @@ export function createPageRenderer(job: ReportJob) {
       startedPhotoCount === 0
         ? `Session ${formatInteger(startedSessionCount)} of ${formatInteger(entries.length)}`
         : `Photo ${formatInteger(startedPhotoCount)} of ${formatInteger(photoCount)}`;
-    const startedFraction = (startedPhotoCount + startedSessionCount) / (photoCount + entries.length);
-    job.onProgress({ label, fraction: PRINT_PROGRESS_FRACTION * startedFraction });
+    job.reportProgress({ label, fraction: (startedPhotoCount + startedSessionCount) / (photoCount + entries.length) });
   }
 
   async function renderCoverPage(): Promise<string> {

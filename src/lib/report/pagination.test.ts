@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { getContentHeightPt, getPaperSize } from './pageMetrics';
-import { generatePages, getPhotoFrames } from './pagination';
+import { generatePages, getPhotoFrames, getSamplePage } from './pagination';
 import { buildMaterialUse, buildPhoto, buildPhotos, buildProject, buildSession } from '../../../tests/support/builders';
 import { buildDailySessions, buildTestReport } from '../../../tests/support/reports';
 
@@ -54,6 +54,13 @@ it('repeats the heading of a session that continues on the next page', () => {
   const [, secondPage] = getPages({ sessions: [session], photos: buildPhotos(session, 8) });
 
   expect(secondPage.blocks[0]).toMatchObject({ title: 'Session 1', detail: 'continued' });
+});
+
+it('gives a sample page with photos when the first sessions have none', () => {
+  const sessions = buildDailySessions(project, 30);
+  const report = buildTestReport({ projects: [project], sessions, photos: buildPhotos(sessions[25], 2) });
+
+  expect(getPhotoFrames(getSamplePage(report))).toHaveLength(2);
 });
 
 describe('for any project, photo size and paper', () => {

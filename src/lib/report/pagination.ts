@@ -88,3 +88,12 @@ export function* generatePages(report: Report): Generator<Page> {
 export function getPhotoFrames(page: Page): PhotoFrame[] {
   return page.blocks.flatMap((block) => (block.type === 'photos' ? block.frames : []));
 }
+
+/** Returns a page that shows the photo size: the first with photos, laid out from the first session that has any. */
+export function getSamplePage(report: Report): Page | undefined {
+  const startIndex = report.entries.findIndex(({ photos }) => photos.length > 0);
+  for (const page of generatePages({ ...report, entries: report.entries.slice(Math.max(0, startIndex)) })) {
+    if (report.photoCount === 0 || getPhotoFrames(page).length > 0) return page;
+  }
+  return undefined;
+}

@@ -1,10 +1,10 @@
 import { renderDocument } from './html';
 import { createPageRenderer } from './pageRenderer';
 import { generatePages, getPhotoFrames } from './pagination';
-import { throwIfAborted, type ReportJob } from './reportJob';
+import type { ReportJob } from './reportJob';
 import { renderFontFace } from './styleSheet';
 import { MINUTE_MS } from '../../domain/time';
-import type { PdfPrinter, PrintedFile } from '../../services/ReportServices';
+import type { PdfPrinter } from '../../services/ReportServices';
 
 const PRINT_TIMEOUT_MS = MINUTE_MS;
 
@@ -13,12 +13,6 @@ const PRINT_TIMEOUT_MS = MINUTE_MS;
  * memory, and Android's WebView loads the HTML as a base64 data URL, which it refuses above 20 MiB.
  */
 const BATCH_LIMITS = { photoCount: 20, pageCount: 20, htmlLength: 6_000_000 };
-
-export interface PrintedBatch {
-  /** Path of the PDF in `cacheFiles`. */
-  path: string;
-  byteCount: number;
-}
 
 interface RenderedPage {
   html: string;
@@ -40,7 +34,8 @@ async function loadFontFaces(pdfPrinter: PdfPrinter): Promise<string> {
   return (await Promise.all(fontFaces)).join('');
 }
 
-function printWithTimeout({ services, report }: ReportJob, html: string): Promise<PrintedFile> {
+/** A file that arrives after the timeout is still moved to `path`, where the next cleanup finds it. */
+function printWithTimeout({ services, report }: ReportJob, html: string, path: string): Promise<void> {
   return new Promise((resolve, reject) => {
     const timeoutId = setTimeout(
       () => reject(new Error(`printHtml did not settle within ${PRINT_TIMEOUT_MS} ms`)),
@@ -48,27 +43,27 @@ function printWithTimeout({ services, report }: ReportJob, html: string): Promis
     );
     void services.pdfPrinter
       .printHtml(html, report.paper)
+      .then((uri) => services.cacheFiles.moveFile(uri, path))
       .then(resolve, reject)
       .finally(() => clearTimeout(timeoutId));
   });
 }
 
-/** Prints the report as a series of small PDFs of whole pages, one print call at a time. */
-export async function printBatches(job: ReportJob): Promise<{ batches: PrintedBatch[]; missingPhotoCount: number }> {
+/** Prints the report as a series of small PDFs of whole pages in `cacheFiles`, one print call at a time. */
+export async function printBatches(job: ReportJob): Promise<{ batchPaths: string[]; missingPhotoCount: number }> {
   const { report, services } = job;
   const fontFaces = await loadFontFaces(services.pdfPrinter);
   const renderer = createPageRenderer(job);
-  const batches: PrintedBatch[] = [];
+  const batchPaths: string[] = [];
   const pendingPages: RenderedPage[] = [{ html: await renderer.renderCoverPage(), photoCount: 1 }];
 
   async function printPendingPages(): Promise<void> {
-    throwIfAborted(job);
+    job.signal.throwIfAborted();
     const renderedPages = pendingPages.splice(0).map((page) => page.html);
-    const { uri, byteCount } = await printWithTimeout(job, renderDocument(report, fontFaces, renderedPages));
     // The extension differs from that of the output files, so that no project title gives the same path.
-    const path = `${job.directory}/${batches.length}.batch`;
-    await services.cacheFiles.moveFile(uri, path);
-    batches.push({ path, byteCount });
+    const path = `${job.directory}/${batchPaths.length}.batch`;
+    await printWithTimeout(job, renderDocument(report, fontFaces, renderedPages), path);
+    batchPaths.push(path);
   }
 
   for (const page of generatePages(report)) {
@@ -76,5 +71,5 @@ export async function printBatches(job: ReportJob): Promise<{ batches: PrintedBa
     pendingPages.push({ html: await renderer.renderContentPage(page), photoCount: getPhotoFrames(page).length });
   }
   await printPendingPages();
-  return { batches, missingPhotoCount: renderer.getMissingPhotoCount() };
+  return { batchPaths, missingPhotoCount: renderer.getMissingPhotoCount() };
 }

@@ -12,7 +12,7 @@ export function createPhoneReportServices(): ReportServices {
       async printHtml(html, { widthPt, heightPt }) {
         // Without textZoom, Android's WebView applies the system font scale and the text overflows its page.
         const { uri } = await printToFileAsync({ html, width: widthPt, height: heightPt, textZoom: 100 });
-        return { uri, byteCount: new File(uri).size };
+        return uri;
       },
     },
   };
