@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ExportLayout } from '../components/backup/BackupLayout';
@@ -28,9 +29,9 @@ export function ExportBackupScreen() {
     case 'measuring':
       return (
         <ExportLayout>
-          <EmptyState title="Counting your photos" message="This takes a moment in a large journal.">
+          <View className="grow justify-center">
             <Spinner label="Counting your photos" />
-          </EmptyState>
+          </View>
         </ExportLayout>
       );
     case 'selecting':
@@ -40,10 +41,8 @@ export function ExportBackupScreen() {
       return <ExportSummary size={sumExportSizes(choices.map(({ size }) => size))} onExport={store.exportBackup} />;
     case 'exporting':
       return (
-        <ExportLayout
-          actions={<Button label="Cancel" variant="outline" className="flex-1" onPress={store.cancelExport} />}
-        >
-          <BackupProgress title="Making your backup" progress={step.progress} />
+        <ExportLayout>
+          <BackupProgress title="Making your backup" progress={step.progress} onCancel={store.cancelExport} />
         </ExportLayout>
       );
     case 'exported':

@@ -7,7 +7,6 @@ import { RestoreConfirmation } from '../components/backup/RestoreConfirmation';
 import { RestoreError } from '../components/backup/RestoreError';
 import { RestoreIntro } from '../components/backup/RestoreIntro';
 import { RestoreResult } from '../components/backup/RestoreResult';
-import { Button } from '../components/ui/Button';
 import { useStores } from '../hooks/useStores';
 import { createBackupRestoreStore } from '../store/backupRestoreStore';
 
@@ -33,10 +32,8 @@ export function RestoreBackupScreen() {
     case 'checking':
     case 'restoring':
       return (
-        <RestoreLayout
-          actions={<Button label="Cancel" variant="outline" className="flex-1" onPress={store.cancelRestore} />}
-        >
-          <BackupProgress title={STEP_TITLES[step.name]} progress={step.progress} />
+        <RestoreLayout>
+          <BackupProgress title={STEP_TITLES[step.name]} progress={step.progress} onCancel={store.cancelRestore} />
         </RestoreLayout>
       );
     case 'invalid':
@@ -53,7 +50,7 @@ export function RestoreBackupScreen() {
       return <RestoreConfirmation store={store} preview={step.preview} />;
     case 'saving':
       return (
-        <RestoreLayout actions={<Button label="Cancel" variant="outline" disabled className="flex-1" />}>
+        <RestoreLayout>
           <BackupProgress title={STEP_TITLES.restoring} progress={{ label: 'Saving', fraction: 1 }} />
         </RestoreLayout>
       );

@@ -31,7 +31,7 @@ function PartsBanner() {
         icon={FileZipIcon}
         tone="accent"
         title="Too much for one backup"
-        message={`One file holds up to ${MAX_SIZE_TEXT} and ${formatInteger(EXPORT_LIMITS.photoCount)} photos. Choose some projects now, and export the rest next.`}
+        message={`One file holds up to ${MAX_SIZE_TEXT} and ${formatInteger(EXPORT_LIMITS.photoCount)} photos. Export a few projects at a time.`}
       />
     </View>
   );

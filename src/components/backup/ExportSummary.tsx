@@ -19,7 +19,7 @@ export function ExportSummary({ size, onExport }: { size: ExportSize; onExport: 
       <BackupHeading
         graphic={<Illustration name="backup" width={200} />}
         title="Your journal in one file"
-        message="Only a backup carries your photos to a new phone."
+        message="Sync carries your notes. Only a backup carries your photos to a new phone."
       />
       <BackupStats {...size} />
       <RemotePhotosBanner photoCount={size.remotePhotoCount} />

@@ -19,7 +19,13 @@ function getClosingText({ plan, includesDeleted }: RestorePreview): string {
     : 'Nothing. It’s all on this phone already';
 }
 
-export function RestoreChangeList({ preview }: { preview: RestorePreview }) {
+interface RestoreChangeListProps {
+  preview: RestorePreview;
+  /** Left off in the preview, where a further row would move the checkbox that the user just pressed. */
+  listsDeletedItems?: boolean;
+}
+
+export function RestoreChangeList({ preview, listsDeletedItems }: RestoreChangeListProps) {
   const { added, updated, deleted } = preview.plan.counts;
   const missingFileCount = preview.plan.photoFiles.missing.length;
 
@@ -40,7 +46,7 @@ export function RestoreChangeList({ preview }: { preview: RestorePreview }) {
           leading={<IconTile icon={Image02Icon} tone="accent" />}
         />
       )}
-      {preview.includesDeleted && sumCounts(deleted) > 0 && (
+      {listsDeletedItems && sumCounts(deleted) > 0 && (
         <ListRow
           title={`${describeCounts(deleted)} brought back`}
           leading={<IconTile icon={ArrowTurnBackwardIcon} tone="issue" />}

@@ -24,7 +24,7 @@ export function RestoreResult({ preview }: { preview: RestorePreview }) {
         <EmptyState
           illustration="error"
           title="The restore isn’t saved yet"
-          message="Free up some space, then retry. If Benchnote closes first, restore this backup again."
+          message="Free up some space, then retry. If Benchnote closes first, restore again."
         />
       </RestoreLayout>
     );
@@ -38,7 +38,7 @@ export function RestoreResult({ preview }: { preview: RestorePreview }) {
         message="Pick up where you left off."
       />
       <Section title="What changed">
-        <RestoreChangeList preview={preview} />
+        <RestoreChangeList preview={preview} listsDeletedItems={preview.includesDeleted} />
       </Section>
     </RestoreLayout>
   );
