@@ -10,6 +10,16 @@ it('keeps two final segments', () => {
   );
 });
 
+it('ignores a final result that is delivered twice', () => {
+  expect(applyResults(buildFinal('Primed.'), buildFinal(' Primed.'))).toBe('Primed.');
+});
+
+it('keeps a phrase that is spoken twice', () => {
+  expect(applyResults(buildFinal('Knit two.'), buildInterim('Knit'), buildFinal('Knit two.'))).toBe(
+    'Knit two. Knit two.',
+  );
+});
+
 it('replaces a growing interim result', () => {
   expect(applyResults(buildInterim('Prime'), buildInterim('Primed the'), buildFinal('Primed the hull'))).toBe(
     'Primed the hull',

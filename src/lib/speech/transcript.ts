@@ -29,7 +29,11 @@ function isSegmentRestart(previousText: string, text: string): boolean {
 /** Appends a final result, and replaces the interim text with an interim one. */
 export function applyRecognitionResult(transcript: Transcript, result: RecognitionResult): Transcript {
   const interimText = result.text.trim() || transcript.interimText;
-  if (result.isFinal) return finalizeTranscript({ ...transcript, interimText });
+  if (result.isFinal) {
+    // From iOS 18 the library marks a result final both at a pause and at the end of the task.
+    const isDuplicate = transcript.interimText === '' && transcript.finalText.endsWith(interimText);
+    return isDuplicate ? transcript : finalizeTranscript({ ...transcript, interimText });
+  }
 
   const isRestart = isSegmentRestart(transcript.interimText, interimText);
   return { finalText: isRestart ? getTranscriptText(transcript) : transcript.finalText, interimText };
