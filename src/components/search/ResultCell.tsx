@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { CardCell } from './CardCell';
 import { MaterialResultRow, MaterialUseRow } from './materialRows';
-import { PhotoResultRow } from './PhotoResultRow';
+import { PhotoGridRow } from './PhotoGridRow';
 import { GroupHeading } from './resultHeadings';
-import { IssueResultRow, NextStepResultRow, ProjectResultRow, SessionResultRow } from './resultRows';
+import { IssueResultRow, NextStepResultRow, PhotoResultRow, ProjectResultRow, SessionResultRow } from './resultRows';
 import type { SearchProps } from './searchProps';
 import type { ResultItem, RowContent } from '../../lib/search/resultItems';
 
@@ -20,6 +20,8 @@ export function ResultCell({ search, item, terms }: ResultCellProps) {
         return <ProjectResultRow entry={content.entry} terms={terms} />;
       case 'session':
         return <SessionResultRow entry={content.entry} terms={terms} />;
+      case 'photo':
+        return <PhotoResultRow entry={content.entry} terms={terms} />;
       case 'material':
         return <MaterialResultRow search={search} uses={content.uses} isExpanded={content.isExpanded} terms={terms} />;
       case 'materialUse':
@@ -39,7 +41,7 @@ export function ResultCell({ search, item, terms }: ResultCellProps) {
       </View>
     );
   }
-  if (item.type === 'photos') return <PhotoResultRow entries={item.entries} terms={terms} />;
+  if (item.type === 'photoGridRow') return <PhotoGridRow entries={item.entries} terms={terms} />;
   return (
     <CardCell isFirst={item.isFirst} isLast={item.isLast}>
       {renderRow(item.content)}

@@ -10,7 +10,7 @@ interface ResultRowLayoutProps extends TouchableProps {
   leading?: ReactNode;
   /** Joined into the line beneath the title. `false` elements are left out. */
   details: (string | false)[];
-  trailingIcon?: IconData;
+  trailingIcon?: IconData | null;
   /** The title. */
   children: ReactNode;
 }
@@ -31,7 +31,7 @@ export function ResultRowLayout({
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Icon icon={trailingIcon} size={20} color="muted" />
+      {trailingIcon && <Icon icon={trailingIcon} size={20} color="muted" />}
     </Touchable>
   );
 }

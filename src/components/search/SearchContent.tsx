@@ -1,10 +1,9 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon';
-import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { ResultList } from './ResultList';
+import { SearchEmptyState } from './SearchEmptyState';
 import type { SearchProps } from './searchProps';
 import { collapseWhitespace } from '../../domain/text';
 import { countActiveFilters } from '../../lib/search/filters';
@@ -12,22 +11,8 @@ import type { SearchResults } from '../../lib/search/findResults';
 import { getNonEmptyGroupNames } from '../../lib/search/resultItems';
 import { Button } from '../ui/Button';
 import { ChipButton } from '../ui/Chip';
-import { EmptyState } from '../ui/EmptyState';
-import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-
-/** While the keyboard is open, the text moves to the top and the illustration is left out. */
-function SearchEmptyState({ illustration, ...props }: ComponentProps<typeof EmptyState>) {
-  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
-  return (
-    <ScreenScrollView>
-      <View className={isKeyboardOpen ? 'grow-0' : 'grow'}>
-        <EmptyState illustration={isKeyboardOpen ? undefined : illustration} {...props} />
-      </View>
-    </ScreenScrollView>
-  );
-}
 
 function SearchPrompt({ search }: SearchProps) {
   const suggestions = useStore(search.state, (state) => state.suggestions);
@@ -56,7 +41,7 @@ function SearchPrompt({ search }: SearchProps) {
 function NoMatches({ search, results }: SearchProps & { results: SearchResults }) {
   if (countActiveFilters(results.filters) > 0) {
     return (
-      <SearchEmptyState illustration="noResults" title="No matches" message="Nothing was found with these filters on.">
+      <SearchEmptyState illustration="noResults" title="No matches" message="Nothing fits these filters.">
         <Button label="Clear filters" variant="secondary" onPress={search.clearFilters} />
       </SearchEmptyState>
     );

@@ -25,14 +25,14 @@ interface MaterialResultRowProps extends SearchProps {
 /** A material that was used once opens that session. Any other expands into its uses. */
 export function MaterialResultRow({ search, uses, terms, isExpanded }: MaterialResultRowProps) {
   const { openSession } = useResultNavigation();
-  const [firstUse] = uses;
-  const contextLabel = useContextLabel(firstUse);
+  const latestUse = uses.reduce((latest, use) => (use.context.localTime > latest.context.localTime ? use : latest));
+  const contextLabel = useContextLabel(latestUse);
   const icon = <IconTile icon={PaintBucketIcon} tone="material" />;
-  const title = <HighlightedText variant="label" segments={highlightMatches(firstUse.text, terms)} />;
+  const title = <HighlightedText variant="label" segments={highlightMatches(latestUse.text, terms)} />;
 
   if (uses.length === 1) {
     return (
-      <ResultRowLayout leading={icon} details={[contextLabel]} onPress={() => openSession(firstUse.record.sessionId)}>
+      <ResultRowLayout leading={icon} details={[contextLabel]} onPress={() => openSession(latestUse.record.sessionId)}>
         {title}
       </ResultRowLayout>
     );
@@ -43,9 +43,9 @@ export function MaterialResultRow({ search, uses, terms, isExpanded }: MaterialR
     <ResultRowLayout
       aria-expanded={isExpanded}
       leading={icon}
-      details={[`Used in ${formatCount(sessionCount, 'session')}`]}
+      details={[`Used in ${formatCount(sessionCount, 'session')}\nLatest: ${contextLabel}`]}
       trailingIcon={isExpanded ? ArrowUp01Icon : ArrowDown01Icon}
-      onPress={() => search.setExpandedMaterial(isExpanded ? null : firstUse.materialKey)}
+      onPress={() => search.setExpandedMaterial(isExpanded ? null : latestUse.materialKey)}
     >
       {title}
     </ResultRowLayout>

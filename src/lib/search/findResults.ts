@@ -3,6 +3,9 @@ import type { SearchFilters } from './filters';
 import { filterByTerms, parseQuery } from './matchesQuery';
 import type { Task } from './runInSlices';
 import type { Entry, MaterialEntry, SearchIndex } from './searchIndex';
+import { splitIntoChunks } from '../../domain/collections';
+
+const ENTRIES_PER_STEP = 250;
 
 /** The uses of one material, in the sort order. */
 export type MaterialResult = [MaterialEntry, ...MaterialEntry[]];
@@ -30,8 +33,12 @@ function groupByMaterial(entries: MaterialEntry[]): MaterialResult[] {
 
 function* matchCandidates(candidates: Candidates, terms: string[]): Task<ResultGroups> {
   function* matchEntries<Item extends Entry>(entries: Item[]): Task<Item[]> {
-    yield;
-    return filterByTerms(entries, terms);
+    const matches: Item[] = [];
+    for (const chunk of splitIntoChunks(entries, ENTRIES_PER_STEP)) {
+      yield;
+      matches.push(...filterByTerms(chunk, terms));
+    }
+    return matches;
   }
 
   return {

@@ -12,6 +12,7 @@ const PHOTO_COLUMN_COUNT = 3;
 export type RowContent =
   | { type: 'project'; entry: ProjectEntry }
   | { type: 'session'; entry: Entry<Session> }
+  | { type: 'photo'; entry: Entry<Photo> }
   | { type: 'material'; entry: MaterialEntry; uses: MaterialResult; isExpanded: boolean }
   | { type: 'materialUse'; entry: MaterialEntry }
   | { type: 'issue'; entry: Entry<Issue> }
@@ -19,7 +20,7 @@ export type RowContent =
 
 export type ResultItem =
   | { type: 'heading'; key: string; groupName: GroupName; resultCount: number; isTruncated: boolean }
-  | { type: 'photos'; key: string; entries: Entry<Photo>[] }
+  | { type: 'photoGridRow'; key: string; entries: Entry<Photo>[] }
   | { type: RowContent['type']; key: string; content: RowContent; isFirst: boolean; isLast: boolean };
 
 function getMaterialRows(uses: MaterialResult, expandedMaterialKey: string | null): RowContent[] {
@@ -38,6 +39,16 @@ function createCardItems(rows: RowContent[]): ResultItem[] {
   }));
 }
 
+/** Photos form a grid, or card rows if there are too few to fill one row of it. */
+function createPhotoItems(photos: Entry<Photo>[]): ResultItem[] {
+  if (photos.length < PHOTO_COLUMN_COUNT) return createCardItems(photos.map((entry) => ({ type: 'photo', entry })));
+  return splitIntoChunks(photos, PHOTO_COLUMN_COUNT).map((entries, rowIndex) => ({
+    type: 'photoGridRow',
+    key: `photoGridRow:${rowIndex}`,
+    entries,
+  }));
+}
+
 /** Returns the list items for the first `maxCount` results of one group. */
 export function buildGroupItems(
   groups: ResultGroups,
@@ -52,11 +63,7 @@ export function buildGroupItems(
     case 'sessions':
       return createCardItems(limitResults(groups.sessions).map((entry) => ({ type: 'session', entry })));
     case 'photos':
-      return splitIntoChunks(limitResults(groups.photos), PHOTO_COLUMN_COUNT).map((entries, rowIndex) => ({
-        type: 'photos',
-        key: `photos:${rowIndex}`,
-        entries,
-      }));
+      return createPhotoItems(limitResults(groups.photos));
     case 'materials':
       return createCardItems(
         limitResults(groups.materials).flatMap((uses) => getMaterialRows(uses, expandedMaterialKey)),

@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 
 const THUMBNAIL_ASPECT_RATIO = 1.3;
 
-function PhotoResult({ entry, terms }: { entry: Entry<Photo>; terms: readonly string[] }) {
+function PhotoGridCell({ entry, terms }: { entry: Entry<Photo>; terms: readonly string[] }) {
   const { openPhoto } = useResultNavigation();
   const { formatDate } = useDateFormatter();
   const contextLabel = useContextLabel(entry);
@@ -24,25 +24,30 @@ function PhotoResult({ entry, terms }: { entry: Entry<Photo>; terms: readonly st
       className="w-1/3 px-1"
       onPress={() => openPhoto(photo)}
     >
-      <View className="mb-1 overflow-hidden rounded-photo" style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}>
+      <View
+        className="mb-1 items-start justify-end overflow-hidden rounded-photo"
+        style={{ aspectRatio: THUMBNAIL_ASPECT_RATIO }}
+      >
         <PhotoImage photo={photo} frameAspectRatio={THUMBNAIL_ASPECT_RATIO} />
+        <View className="m-1 rounded-full bg-scrim px-1.5">
+          <Text variant="meta" color="on-primary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {formatDate(context.localTime)}
+          </Text>
+        </View>
       </View>
       {caption !== '' && <Snippet text={caption} terms={terms} size="thumbnail" />}
       <Text variant="meta" color="muted" numberOfLines={1}>
         {context.project.title}
       </Text>
-      <Text variant="meta" color="muted">
-        {formatDate(context.localTime)}
-      </Text>
     </Touchable>
   );
 }
 
-export function PhotoResultRow({ entries, terms }: { entries: Entry<Photo>[]; terms: readonly string[] }) {
+export function PhotoGridRow({ entries, terms }: { entries: Entry<Photo>[]; terms: readonly string[] }) {
   return (
     <View className="flex-row px-3 pb-2">
       {entries.map((entry, columnIndex) => (
-        <PhotoResult key={columnIndex} entry={entry} terms={terms} />
+        <PhotoGridCell key={columnIndex} entry={entry} terms={terms} />
       ))}
     </View>
   );
