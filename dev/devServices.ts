@@ -21,7 +21,7 @@ export async function createDevServices() {
     deviceFaults: createDeviceFaults(deviceServices),
     billing: await createDevBilling(deviceServices),
     sync: await createDevSync(deviceServices),
-    voice: await createDevVoice(deviceServices),
+    voice: await createDevVoice(),
   };
   const services: Services = {
     ...deviceServices,

@@ -1,10 +1,9 @@
 import { Platform } from 'react-native';
 
 import { createMemoryVoiceServices } from './memoryVoiceServices';
-import type { DeviceServices } from '../../src/services/Services';
 
 /** A phone uses its real recognizer. A browser uses the fake, because the Web Speech API may upload audio. */
-export async function createDevVoice(_deviceServices: DeviceServices) {
+export async function createDevVoice() {
   if (Platform.OS === 'web') {
     const services = createMemoryVoiceServices();
     return { services, state: services.speechRecognizer.state };

@@ -29,6 +29,11 @@ export async function loadAppStores(services: Services) {
     syncStore: createSyncStore(coreStores, recordingStore),
     backupStore: createBackupStore(coreStores),
     widgetStore: createWidgetStore(coreStores),
+    /** The text of each open voice capture by project id, kept so that it survives a kill. */
+    voiceTranscripts: coreStores.storageStore.createDeviceState<Partial<Record<string, string>>>(
+      'voiceTranscripts',
+      {},
+    ),
     projectActions: createProjectActions(coreStores),
     sessionActions: createSessionActions(coreStores),
     entryActions: createEntryActions(coreStores, recordingStore),

@@ -18,10 +18,18 @@ export type VoiceCaptureStore = ReturnType<typeof createVoiceCaptureStore>;
 
 /** The steps of one Voice capture screen. Nothing reaches the journal before `review.saveReview`. */
 export function createVoiceCaptureStore(stores: AppStores, projectId: string) {
-  const { services, journalStore, entitlementStore, toastStore } = stores;
+  const { services, journalStore, entitlementStore, toastStore, voiceTranscripts } = stores;
   const state = createStore<VoiceCaptureState>(() => ({ step: 'input', inputMode: 'record' }));
   const recorder = createVoiceRecorderStore(services, handleRecorderEnd);
   const review = createVoiceReviewStore(stores, projectId);
+
+  const getStoredText = () => voiceTranscripts.getState()[projectId] ?? '';
+
+  function storeText(text: string): void {
+    if (text !== getStoredText()) voiceTranscripts.setState({ [projectId]: text || undefined });
+  }
+
+  recorder.state.subscribe(({ transcript }) => storeText(transcript.finalText));
 
   /** True if `openReview` would replace items that the user edited. */
   function hasConflictingEdits(): boolean {
@@ -65,5 +73,30 @@ export function createVoiceCaptureStore(stores: AppStores, projectId: string) {
     state.setState({ step: 'input' });
   }
 
-  return { state, recorder, review, startRecording, startTyping, hasConflictingEdits, openReview, closeReview };
+  /** Starts recording, unless the app was killed during a capture for this project, whose text is then shown. */
+  function openCapture(): void {
+    if (getStoredText() === '') return startRecording();
+    recorder.setText(getStoredText());
+    startTyping();
+    toastStore.showInfo('Here’s what you said last time. It wasn’t saved yet.');
+  }
+
+  function closeCapture(): void {
+    recorder.interruptRecording();
+    storeText('');
+    void review.form.releaseForm();
+  }
+
+  return {
+    state,
+    recorder,
+    review,
+    openCapture,
+    closeCapture,
+    startRecording,
+    startTyping,
+    hasConflictingEdits,
+    openReview,
+    closeReview,
+  };
 }

@@ -69,7 +69,7 @@ test('pending purchase', async ({ page }) => {
   await pressButton(page, 'Upgrade');
   await pressButton(page, 'Start free trial');
   await captureScreen(page, 'upgrade-pending');
-  await page.getByRole('button', { name: 'Dev menu' }).dispatchEvent('click');
+  await pressButton(page, 'Dev menu');
   await pressButton(page, 'Approve the pending purchase');
   await page.keyboard.press('Escape');
   await expect(page.getByText('You’re subscribed')).toBeVisible();

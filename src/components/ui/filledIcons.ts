@@ -15,3 +15,5 @@ export const PauseFilledIcon: IconData = [
 ];
 
 export const DotFilledIcon: IconData = [['circle', { cx: 12, cy: 12, r: 5, fill: 'currentColor' }]];
+
+export const StopFilledIcon: IconData = [['rect', { x: 3, y: 3, width: 18, height: 18, rx: 5, fill: 'currentColor' }]];

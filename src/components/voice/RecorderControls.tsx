@@ -9,13 +9,12 @@ import { MAX_VOICE_DURATION_SEC } from '../../domain/voiceLimits';
 import type { VoiceCaptureStore } from '../../store/voiceCaptureStore';
 import type { VoiceRecorderStore } from '../../store/voiceRecorderStore';
 import { Button } from '../ui/Button';
-import type { IconData } from '../ui/Icon';
+import { StopFilledIcon } from '../ui/filledIcons';
 import { IconButton } from '../ui/IconButton';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 const WARNING_REMAINING_SEC = 15;
-const StopFilledIcon: IconData = [['rect', { x: 3, y: 3, width: 18, height: 18, rx: 5, fill: 'currentColor' }]];
 
 /** Returns "0:19" rather than "00:19". */
 const formatRecordedTime = (durationSec: number) => formatElapsedTime(durationSec).replace(/^0/, '');

@@ -12,11 +12,8 @@ export function useVoiceCapture(projectId: string): VoiceCaptureStore {
 
   useEffect(() => navigation.addListener('blur', capture.recorder.interruptRecording), [navigation, capture]);
   useEffect(() => {
-    capture.startRecording();
-    return () => {
-      capture.recorder.interruptRecording();
-      void capture.review.form.releaseForm();
-    };
+    capture.openCapture();
+    return capture.closeCapture;
   }, [capture]);
 
   return capture;

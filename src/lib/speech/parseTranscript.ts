@@ -1,4 +1,5 @@
 import { parseLanguageTag } from './rankLocales';
+import { removePlanPrefix } from './removePlanPrefix';
 import { splitNotes } from '../../domain/notes';
 import { createMaterialItem, createTextItem, type VoiceItemFields } from '../../domain/voiceItems';
 
@@ -42,7 +43,7 @@ export async function parseTranscript(
       ...work.map((text) => createTextItem('work', text)),
       ...materials.map(({ name, quantity, unit }) => createMaterialItem({ materialName: name, quantity, unit })),
       ...issues.map((text) => createTextItem('issues', text)),
-      ...nextSteps.map((text) => createTextItem('nextSteps', text)),
+      ...nextSteps.map((text) => createTextItem('nextSteps', removePlanPrefix(text))),
     ],
     durationSec: findSpokenDurationSec(transcript),
     isEnglish: true,

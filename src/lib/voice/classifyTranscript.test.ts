@@ -155,3 +155,10 @@ describe('word preservation', () => {
     );
   });
 });
+
+it('does not take a negated remark as the subject of a following plan', () => {
+  expect(classifyTranscript('no problems with the fit still needs a second coat', [])).toMatchObject({
+    work: ['No problems with the fit'],
+    nextSteps: ['Still needs a second coat'],
+  });
+});

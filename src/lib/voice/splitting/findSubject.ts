@@ -122,7 +122,9 @@ export function findVerbSubject(clause: readonly Token[], rest: readonly Token[]
   // A counted material is an aside, not the subject of a verb with an object: "three hinges | snapped a screw".
   const subjectIndex = findFreeNounPhrase(clause, endIndex) ?? verbIndex;
   const isAside = hasObject && hasTag(clause[subjectIndex], 'number') && MATERIALS.hasToken(lastToken);
-  return isAside ? verbIndex : subjectIndex;
+  // A negated phrase is complete in itself: "no problems with the fit | still needs a coat".
+  const isNegatedRemark = hasWord(clause[subjectIndex], 'no') && verbIndex < clause.length;
+  return isAside || isNegatedRemark ? verbIndex : subjectIndex;
 }
 
 /** Moves `index` back over adverbs that open a clause, and over the first word of a compound `verb`. */
