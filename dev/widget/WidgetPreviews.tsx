@@ -11,6 +11,9 @@ import { Touchable } from '../../src/components/ui/Touchable';
 import { PROJECTS_URL } from '../../src/domain/links';
 import type { WidgetSnapshot } from '../../src/domain/widgetSnapshot';
 
+const CLOCK_FONT = { fontSize: 64, lineHeight: 64 };
+const TITLE_FONT = { fontSize: 15, lineHeight: 20 };
+
 /** Draws the inline, rectangular and small widgets with the app's components. A press opens the widget's link. */
 export function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }) {
   const openLink = useOpenLink();
@@ -26,7 +29,7 @@ export function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }) {
           {title}
         </Text>
       </Touchable>
-      <Text aria-hidden variant="heading" color="on-primary" allowFontScaling={false} style={styles.clock}>
+      <Text aria-hidden variant="heading" color="on-primary" allowFontScaling={false} style={CLOCK_FONT}>
         9:41
       </Text>
       <Touchable
@@ -43,7 +46,7 @@ export function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }) {
           numberOfLines={2}
           allowFontScaling={false}
           className="flex-1"
-          style={styles.title}
+          style={TITLE_FONT}
         >
           {title}
         </Text>
@@ -55,8 +58,6 @@ export function WidgetPreviews({ snapshot }: { snapshot: WidgetSnapshot }) {
 
 const styles = StyleSheet.create({
   wallpaper: { padding: 24, paddingTop: 8 },
-  clock: { fontSize: 64, lineHeight: 64 },
   rectangularWidget: { width: 158, height: 64, marginTop: 8, marginBottom: 20, paddingHorizontal: 12 },
   widgetBackground: { opacity: 0.15 },
-  title: { fontSize: 15, lineHeight: 20 },
 });

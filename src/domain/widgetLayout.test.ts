@@ -11,6 +11,10 @@ it.each([
   expect(getWidgetLayout(height, fontScale)).toMatchObject(expectedLayout);
 });
 
+it('gives the title of the empty state all the height beneath the badge', () => {
+  expect(getWidgetLayout(158, 1).emptyTitleLineCount).toBe(4);
+});
+
 it('fits its content in any height from the minimum of 110, at any fontScale', () => {
   const { padding, badgeSize, badgeGap } = WIDGET_METRICS;
 

@@ -23,10 +23,11 @@ export function getWidgetLayout(height: number, fontScale: number) {
 
   const hasBadge = freeHeight >= badgeHeight;
   if (hasBadge) freeHeight -= badgeHeight;
+  const emptyTitleLineCount = Math.floor((freeHeight + textHeight) / titleFont.lineHeight);
 
   const titleLineCount = freeHeight >= titleFont.lineHeight ? 2 : 1;
   if (titleLineCount === 2) freeHeight -= titleFont.lineHeight;
 
   const stepLineCount = Math.max(1, PREFERRED_STEP_LINE_COUNT + Math.floor(freeHeight / stepFont.lineHeight));
-  return { titleFont, labelFont, stepFont, hasBadge, titleLineCount, stepLineCount };
+  return { titleFont, labelFont, stepFont, hasBadge, titleLineCount, stepLineCount, emptyTitleLineCount };
 }

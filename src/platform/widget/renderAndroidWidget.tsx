@@ -82,6 +82,8 @@ function renderEmptyState(title: string, layout: WidgetLayout, colors: WidgetPal
       <FlexWidget style={{ flex: 1 }} />
       <TextWidget
         text={title}
+        maxLines={layout.emptyTitleLineCount}
+        truncate="END"
         style={{ ...layout.titleFont, fontFamily: FONT_FAMILIES.heading, color: colors.foreground }}
       />
     </FlexWidget>
