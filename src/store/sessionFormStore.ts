@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { CoreStores } from './coreStores';
+import type { AppStores } from './appStores';
 import type { Undo } from './journalStore';
-import type { SyncStore } from './syncStore';
+import { createReplacedNotesOffer } from './replacedNotesOffer';
 import { insertAt, removeById, upsertById } from '../domain/collections';
 import { canAddSession } from '../domain/gates';
 import type { MaterialFields } from '../domain/materials';
-import { joinNotes } from '../domain/notes';
 import { createIssue, createMaterialUse, createPhoto } from '../domain/recordFactories';
 import type { RecordTypes, Session } from '../domain/records';
 import {
@@ -17,39 +16,29 @@ import {
 } from '../domain/sessionForm';
 import { getPhotoErrorMessage } from '../lib/photos/getPhotoErrorMessage';
 import type { PendingPhoto } from '../lib/photos/photoFiles';
-import { getReplacedLines } from '../lib/sync/replacedNotes';
 
 type ListName = 'photos' | 'materialUses' | 'issues';
 
 interface SessionFormState {
   values: SessionFormValues;
   pendingPhotos: PendingPhoto[];
-  /** Lines of notes that an edit on another device replaced, and that the form offers to add back. */
-  replacedLines: string[];
   status: 'editing' | 'saving' | 'closed';
 }
 
 export type SessionFormStore = ReturnType<typeof createSessionFormStore>;
 
 /** The state of one Session edit screen. `session` may be new. Nothing reaches the journal before `saveForm`. */
-export function createSessionFormStore(stores: CoreStores & { syncStore: SyncStore }, session: Session) {
+export function createSessionFormStore(stores: AppStores, session: Session) {
   const { services, journalStore, photoFileStore, entitlementStore, toastStore } = stores;
-  const { replacedNotes } = stores.syncStore;
   const isNewSession = journalStore.getJournal().getRecord('sessions', session.id) === undefined;
   const initialValues = getSessionFormValues(journalStore.getJournal(), session);
-  const offeredLines = replacedNotes.getMissingLines(session);
-  const state = createStore<SessionFormState>(() => ({
-    values: initialValues,
-    pendingPhotos: [],
-    replacedLines: offeredLines,
-    status: 'editing',
-  }));
+  const state = createStore<SessionFormState>(() => ({ values: initialValues, pendingPhotos: [], status: 'editing' }));
+  const replacedNotesOffer = createReplacedNotesOffer(stores, session);
   const stagingTasksByPhotoId = new Map<string, Promise<void>>();
   let lastUndo: Undo | undefined;
 
   const getValues = () => state.getState().values;
   const setValues = (values: Partial<SessionFormValues>) => state.setState({ values: { ...getValues(), ...values } });
-  const updateSession = (fields: Partial<Session>) => setValues({ session: { ...getValues().session, ...fields } });
   const getItems = (name: ListName): readonly RecordTypes[ListName][] => getValues()[name];
 
   function putItem<Name extends ListName>(name: Name, item: RecordTypes[Name]): void {
@@ -81,29 +70,6 @@ export function createSessionFormStore(stores: CoreStores & { syncStore: SyncSto
     const newPhotos = sourceUris.map((sourceUri) => ({ id: services.createId(), sourceUri }));
     state.setState(({ pendingPhotos }) => ({ pendingPhotos: [...pendingPhotos, ...newPhotos] }));
     for (const photo of newPhotos) stagingTasksByPhotoId.set(photo.id, stagePhoto(photo));
-  }
-
-  /** The stored offer is removed only by `saveForm`, so discarding the form loses nothing. */
-  function restoreReplacedLines(): void {
-    updateSession({ notes: `${getValues().session.notes.trim()}\n${joinNotes(offeredLines)}`.trim() });
-    state.setState({ replacedLines: [] });
-  }
-
-  function dismissReplacedLines(): void {
-    replacedNotes.removeLines(session.id, offeredLines);
-    state.setState({ replacedLines: [] });
-    toastStore.showInfo('Replaced text dismissed', () => {
-      replacedNotes.addLines(session.id, offeredLines);
-      state.setState({ replacedLines: offeredLines });
-    });
-  }
-
-  /** Removes the offer that the user answered, and offers the lines that arrived while the form was open. */
-  function updateReplacedNotes(savedNotes: string | undefined): void {
-    if (state.getState().replacedLines.length === 0) replacedNotes.removeLines(session.id, offeredLines);
-    const currentNotes = journalStore.getJournal().getRecord('sessions', session.id)?.notes ?? '';
-    const conflict = { baseNotes: session.notes, olderNotes: currentNotes, newerNotes: savedNotes ?? currentNotes };
-    replacedNotes.addLines(session.id, getReplacedLines(conflict));
   }
 
   /** True unless saving would add the session to a project that accepts no new sessions. */
@@ -138,7 +104,7 @@ export function createSessionFormStore(stores: CoreStores & { syncStore: SyncSto
 
     const edits = getSessionFormEdits(journalStore.getJournal(), initialValues, getValues(), services.getCurrentTime());
     const removedPhotoIds = (edits.photos ?? []).flatMap((photo) => (photo.deletedAt === null ? [] : [photo.id]));
-    updateReplacedNotes(edits.sessions?.[0]?.notes);
+    replacedNotesOffer.prepareSave(edits.sessions?.[0]);
     journalStore.saveEdits(edits);
     photoFileStore.scheduleRemoval(removedPhotoIds, 0);
     toastStore.showSuccess('Session saved');
@@ -163,11 +129,10 @@ export function createSessionFormStore(stores: CoreStores & { syncStore: SyncSto
   return {
     state,
     isNewSession,
+    replacedNotesOffer,
     hasUnsavedChanges,
     setValues,
-    updateSession,
-    restoreReplacedLines,
-    dismissReplacedLines,
+    updateSession: (fields: Partial<Session>) => setValues({ session: { ...getValues().session, ...fields } }),
     putItem,
     moveItem,
     removeItem,

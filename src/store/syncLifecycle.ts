@@ -84,8 +84,8 @@ export function createSyncLifecycle({ services, storageStore, toastStore }: Core
     loadBackend,
     setAccount,
     stopSync,
-    restartConnection: () => engine?.restartConnection(),
-    resumeSync: () => (engine === null ? void observeAccount() : engine.restartConnection()),
+    reconnect: () => engine?.resumeSync(),
+    resumeSync: () => (engine === null ? void observeAccount() : engine.resumeSync()),
     retrySync: () => (engine === null ? void observeAccount() : engine.retryFailures()),
   };
 }

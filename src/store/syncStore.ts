@@ -9,8 +9,6 @@ import type { Unsubscribe } from '../services/System';
 /** Lets the first screen render before the backend's SDK is evaluated. */
 const LAUNCH_DELAY_MS = SECOND_MS / 2;
 
-export type SyncStore = ReturnType<typeof createSyncStore>;
-
 export function createSyncStore(stores: CoreStores, recordingStore: RecordingStore) {
   const { services } = stores;
   const engineHost = createSyncEngineHost(stores, recordingStore);
@@ -22,7 +20,7 @@ export function createSyncStore(stores: CoreStores, recordingStore: RecordingSto
     const stopFunctions = [
       () => clearTimeout(launchTimeoutId),
       engineHost.startVersionTracking(),
-      services.onNetworkChange(lifecycle.restartConnection),
+      services.onNetworkChange(lifecycle.reconnect),
       services.system.onAppStateChange((appState) => appState === 'foreground' && lifecycle.resumeSync()),
       lifecycle.stopSync,
     ];

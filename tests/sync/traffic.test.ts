@@ -6,6 +6,8 @@ import {
   launchSyncedPair,
   signIn,
 } from './memoryDevices';
+import { createMemoryServer } from '../../dev/sync/memoryServer';
+import { getSharedRecord } from '../../src/domain/mergeRecord';
 import { MINUTE_MS } from '../../src/domain/time';
 import { buildPhotos, buildProject, buildSession } from '../support/builders';
 import { launchDevice } from '../support/syncDevice';
@@ -110,4 +112,28 @@ it('pulls a write that committed after one with a higher syncedAt', async () => 
   await advanceTime();
 
   expect(deviceB.getProjectTitles()).toEqual(['Spitfire', 'Tote']);
+});
+
+it('closes its listeners during a large push, and catches up afterward', async () => {
+  const [deviceA, deviceB] = await launchSyncedPair();
+  deviceA.setControls({ writeMode: 'delay' });
+  deviceA.saveEdits({ photos: buildPhotos(session, 501) });
+  deviceB.saveEdits({ projects: [project] });
+  await advanceTime();
+  expect(deviceA.getProjectTitles()).toEqual([]);
+
+  await advanceTime(2 * MINUTE_MS);
+  expect(deviceA.getProjectTitles()).toEqual(['Spitfire']);
+  expect(deviceA.getPhase()).toBe('upToDate');
+});
+
+it('replaces its listeners once they hold more than 5,000 documents', async () => {
+  const device = await launchSignedInDevice(createMemoryServer());
+  const remote = getRemoteJournal(device);
+  const watchCollection = jest.spyOn(remote, 'watchCollection');
+  for (const photo of buildPhotos(session, 5001)) await remote.writeRecord('photos', getSharedRecord(photo));
+  await advanceTime(MINUTE_MS);
+
+  expect(watchCollection).toHaveBeenCalledTimes(6);
+  expect(device.getPhase()).toBe('upToDate');
 });

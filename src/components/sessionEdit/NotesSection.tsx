@@ -10,7 +10,6 @@ import { TextField } from '../ui/TextField';
 
 export function NotesSection({ form, isReadOnly }: SectionProps) {
   const notes = useStore(form.state, ({ values }) => values.session.notes);
-  const replacedLines = useStore(form.state, (state) => state.replacedLines);
   if (isReadOnly && notes === '') return null;
 
   return (
@@ -32,13 +31,7 @@ export function NotesSection({ form, isReadOnly }: SectionProps) {
           onChangeText={(text) => form.updateSession({ notes: text })}
         />
       )}
-      {!isReadOnly && replacedLines.length > 0 && (
-        <ReplacedNotesBanner
-          lines={replacedLines}
-          onAddBack={form.restoreReplacedLines}
-          onDismiss={form.dismissReplacedLines}
-        />
-      )}
+      {!isReadOnly && <ReplacedNotesBanner form={form} />}
     </Section>
   );
 }

@@ -5,7 +5,7 @@ import { SECOND_MS } from '../../domain/time';
 import type { RemoteDocument } from '../../services/RemoteJournal';
 
 /** `syncedAt` is assigned before a write commits, so a document can appear after one with a higher `syncedAt`. */
-export const CURSOR_OVERLAP_MS = 10 * SECOND_MS;
+export const CURSOR_OVERLAP_MS = 5 * SECOND_MS;
 
 /**
  * Advances the cursors during one connection. A cursor trails the newest document by `CURSOR_OVERLAP_MS`. Once the

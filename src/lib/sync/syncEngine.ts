@@ -10,6 +10,9 @@ import { getSyncErrorCode } from '../../services/SyncError';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+/** The SDK keeps every document that a listener has received, this device's own writes included. These bound that. */
+const MAX_PUSH_COUNT_WITH_LISTENERS = 500;
+const MAX_LISTENED_DOCUMENT_COUNT = 5000;
 
 export type SyncEngine = ReturnType<typeof startSyncEngine>;
 
@@ -17,12 +20,14 @@ export type SyncEngine = ReturnType<typeof startSyncEngine>;
 export function startSyncEngine(context: SyncContext, onStatusChange: (status: EngineStatus) => void) {
   const { local, checkpoint, services, stopSignal } = context;
   let connection: EngineStatus['connection'] = 'connecting';
-  let connectionController = new AbortController();
+  let pullController = new AbortController();
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let pulledCount = 0;
+  let listenedCount = 0;
 
   const isOnline = () => connection === 'online' && !stopSignal.aborted;
+  const isListening = () => isOnline() && !pullController.signal.aborted;
   const inbound = createInboundQueue(context);
   const outbound = createOutboundQueue(context);
   const outboundLoad = outbound.loadFlaggedRecords().then(publishStatus);
@@ -32,8 +37,8 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
     inbound,
     outbound,
     canPush: isOnline,
-    onBatchSettled: recordProgress,
-    onError: (error) => scheduleRetry(connectionController.signal, error),
+    onBatchSettled: handleBatchSettled,
+    onError: (error) => isOnline() && scheduleRetry(error),
   });
 
   function publishStatus(): void {
@@ -49,24 +54,35 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
   }
 
   function recordProgress(): void {
-    const isComplete = isOnline() && pusher.getProgress().pendingCount === 0 && !puller.isFullPullDue();
+    const isComplete = isListening() && pusher.getProgress().pendingCount === 0 && !puller.isFullPullDue();
     if (isComplete) checkpoint.setState({ lastSyncedAt: services.getCurrentTime() });
     publishStatus();
   }
 
+  function handleBatchSettled(): void {
+    if (isOnline() && !isListening() && outbound.getPendingCount() === 0) reconnect();
+    else recordProgress();
+  }
+
+  function handleDocumentsMerged(documentCount: number): void {
+    pulledCount += documentCount;
+    if (isListening()) listenedCount += documentCount;
+    if (listenedCount > MAX_LISTENED_DOCUMENT_COUNT) reconnect();
+    else recordProgress();
+  }
+
   function pushChanges(): void {
+    if (isOnline() && outbound.getPendingCount() > MAX_PUSH_COUNT_WITH_LISTENERS) pullController.abort();
     void pusher.pushQueuedRecords();
     publishStatus();
   }
 
   function closeConnection(): void {
     clearTimeout(retryTimeoutId);
-    connectionController.abort();
+    pullController.abort();
   }
 
-  /** Handles the first error of the connection that `signal` belongs to. */
-  function scheduleRetry(signal: AbortSignal, error: unknown): void {
-    if (signal.aborted) return;
+  function scheduleRetry(error: unknown): void {
     closeConnection();
     connection = getSyncErrorCode(error) === 'refused' ? 'refused' : 'offline';
     retryTimeoutId = setTimeout(openConnection, retryDelayMs);
@@ -74,18 +90,14 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
     publishStatus();
   }
 
-  function countPulledDocuments(documentCount: number): void {
-    pulledCount += documentCount;
-    recordProgress();
-  }
-
   async function openConnection(): Promise<void> {
-    connectionController = new AbortController();
-    const { signal } = connectionController;
-    const handleError = (error: unknown) => scheduleRetry(signal, error);
+    pullController = new AbortController();
+    const { signal } = pullController;
+    const handleError = (error: unknown) => !signal.aborted && scheduleRetry(error);
     pulledCount = 0;
+    listenedCount = 0;
 
-    const pull = puller.startPull({ signal, onDocumentsMerged: countPulledDocuments, onListenerError: handleError });
+    const pull = puller.startPull({ signal, onDocumentsMerged: handleDocumentsMerged, onListenerError: handleError });
     await Promise.all([pull, outboundLoad]).catch(handleError);
     if (signal.aborted) return;
 
@@ -96,20 +108,24 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
     pushChanges();
   }
 
-  /** Reconnects without delay, and pushes the refused records again. */
-  function restartConnection(): void {
+  function reconnect(): void {
     closeConnection();
     connection = 'connecting';
     retryDelayMs = MIN_RETRY_DELAY_MS;
-    outbound.enqueueFailedRecords();
     void openConnection();
     publishStatus();
+  }
+
+  /** Reconnects without delay, and pushes the refused records again. */
+  function resumeSync(): void {
+    outbound.enqueueFailedRecords();
+    reconnect();
   }
 
   /** Also reads the malformed documents again, which takes a full pull because the cursors have passed them. */
   function retryFailures(): void {
     if (checkpoint.getState().malformedDocuments.length > 0) puller.resetPull();
-    restartConnection();
+    resumeSync();
   }
 
   const unsubscribe = local.onChange((changes) => {
@@ -121,5 +137,5 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
   stopSignal.addEventListener('abort', closeConnection);
   void openConnection();
 
-  return { pushChanges, restartConnection, retryFailures };
+  return { pushChanges, resumeSync, retryFailures };
 }
