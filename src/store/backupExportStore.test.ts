@@ -152,10 +152,11 @@ it('keeps the screen on only while it works', async () => {
 it('does not record an export whose share sheet failed to open', async () => {
   const stores = await createTestStores(records);
   stores.services.system.shareFile = () => Promise.reject(new Error('No activity'));
+  stores.toastStore.showError = jest.fn();
 
   await (await openExport(stores)).exportBackup();
 
-  expect(stores.toastStore.state.getState().toast.message).toBe('The share sheet couldn’t open. Please try again.');
+  expect(stores.toastStore.showError).toHaveBeenCalledWith('The share sheet couldn’t open. Please try again.');
   expect(stores.backupStore.countUnexportedPhotos()).toBe(3);
 });
 

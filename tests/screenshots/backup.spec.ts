@@ -5,6 +5,7 @@ import { alterByte, buildBackup, buildProjectRecords, joinRecords } from '../sup
 import { loadDemoData, pressButton, saveRecords, test } from '../support/browser';
 import { buildPhotos, buildSession } from '../support/builders';
 import { captureScreen } from '../support/captureScreen';
+import { enlargeText } from '../support/largeText';
 
 async function captureStep(page, heading, name) {
   await page.getByRole('heading', { name: heading }).waitFor();
@@ -48,6 +49,8 @@ test('export', async ({ page }) => {
   await captureStep(page, 'Making your backup', 'backup-export-progress');
   await resumeCall(page);
   await captureStep(page, 'Your backup is ready', 'backup-export-ready');
+  await enlargeText(page);
+  await captureScreen(page, 'backup-export-large-text');
 });
 
 test('export of an empty journal', async ({ page }) => {
@@ -104,6 +107,8 @@ test('restore', async ({ page }) => {
   await captureStep(page, 'This backup is complete', 'backup-restore-preview');
   await page.getByRole('checkbox').click();
   await captureScreen(page, 'backup-restore-bring-back');
+  await enlargeText(page);
+  await captureScreen(page, 'backup-restore-large-text');
   await suspendCall(page, 'cacheFiles', 'writeBytes', 20);
   await pressButton(page, 'Restore');
   await captureStep(page, 'Restoring your backup', 'backup-restore-progress');
@@ -116,6 +121,10 @@ test('restore errors', async ({ page }) => {
   await openBackupPage(page, 'Restore backup');
   await chooseBackupBytes(page, 'Choose file', alterByte(bytes, 1000));
   await captureStep(page, 'Backup invalid', 'backup-restore-invalid');
+  await setReturnValue(page, 'cacheFiles', 'getFreeByteCount', 0);
+  await chooseBackupBytes(page, 'Choose another file', bytes);
+  await captureStep(page, 'The file couldn’t be opened', 'backup-restore-unreadable');
+  await setReturnValue(page, 'cacheFiles', 'getFreeByteCount', 64e9);
   await setReturnValue(page, 'documentFiles', 'getFreeByteCount', 0);
   await chooseBackupBytes(page, 'Choose another file', bytes);
   await pressButton(page, 'Restore');
