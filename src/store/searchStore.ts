@@ -8,7 +8,7 @@ import { DEFAULT_FILTERS, type SearchFilters } from '../lib/search/filters';
 import { createResultFinder, type FindResults, type SearchResults } from '../lib/search/findResults';
 import { isQueryTooLong, parseQuery } from '../lib/search/matchesQuery';
 import type { GroupName } from '../lib/search/resultItems';
-import { runInSlices } from '../lib/search/runInSlices';
+import { runInSlices, type Task } from '../lib/search/runInSlices';
 import { createIndexBuilder } from '../lib/search/searchIndex';
 import type { Unsubscribe } from '../services/System';
 
@@ -73,14 +73,21 @@ export function createSearchStore({ journalStore, entitlementStore }: CoreStores
     }
   }
 
+  function* buildFinder(journal: Journal): Task<FindResults> {
+    const newFinder = createResultFinder(yield* buildIndex(journal));
+    // Fills the finder's cache of filtered and sorted entries before the first keystroke needs it.
+    yield* newFinder('', state.getState().filters);
+    return newFinder;
+  }
+
   /** A build in progress is completed and then repeated. Restarting it would never end during a long sync. */
   function updateIndex(): void {
     const journal = journalStore.getJournal();
     if (cancelIndexing !== null || journal === indexedJournal) return;
 
     state.setState({ suggestions: getKnownMaterials(journal, null, SUGGESTION_COUNT).map((use) => use.materialName) });
-    cancelIndexing = runInSlices(buildIndex(journal), (index) => {
-      findResults = createResultFinder(index);
+    cancelIndexing = runInSlices(buildFinder(journal), (newFinder) => {
+      findResults = newFinder;
       indexedJournal = journal;
       cancelIndexing = null;
       restartSearch();
