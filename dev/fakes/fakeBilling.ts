@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { FREE_ENTITLEMENT, type Entitlement, type PlanId, type Tier } from '../../src/domain/entitlement';
 import { DAY_MS, SECOND_MS } from '../../src/domain/time';
 import { APP_STORE } from '../../src/lib/billing/storefronts';
+import { waitForTimeout } from '../../src/lib/tasks/chunking';
 import type { Billing } from '../../src/services/Billing';
 
 export const CONNECTION_MODES = ['online', 'slow', 'unresponsive', 'unreachable'] as const;
@@ -45,7 +46,7 @@ export function createFakeBilling() {
     const { connectionMode } = state.getState();
     if (connectionMode === 'unreachable') throw new Error('Fake billing: connectionMode is "unreachable"');
     if (connectionMode === 'unresponsive') await new Promise(() => undefined);
-    if (connectionMode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+    if (connectionMode === 'slow') await waitForTimeout(SLOW_RESPONSE_MS);
   }
 
   function completePurchase(planId: PlanId): void {

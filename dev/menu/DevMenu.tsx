@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +10,19 @@ import { Sheet } from '../../src/components/ui/Sheet';
 import { Touchable } from '../../src/components/ui/Touchable';
 import { useOverlayControls } from '../../src/hooks/useOverlay';
 import { useStores } from '../../src/hooks/useStores';
+import type { AppStores } from '../../src/store/appStores';
 import { loadDemoData } from '../demo/loadDemoData';
 import type { DevFakes } from '../devServices';
 import { DataSection } from './DataSection';
 import { DeviceSection } from './DeviceSection';
+
+/** The global `benchnote`, through which browser tests and the JavaScript console arrange state. */
+export interface DevHandle {
+  stores: AppStores;
+  fakes: DevFakes;
+  navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
+  loadDemoData(): Promise<void>;
+}
 
 function DevMenuSheet({ fakes }: { fakes: DevFakes }) {
   return (
@@ -34,9 +43,9 @@ export function DevMenu({ fakes }: { fakes: DevFakes }) {
   const stores = useStores();
   const navigation = useNavigation();
 
-  // Browser tests and the JavaScript console arrange state through this global.
   useEffect(() => {
-    Object.assign(globalThis, { benchnote: { stores, fakes, navigation, loadDemoData: () => loadDemoData(stores) } });
+    const benchnote: DevHandle = { stores, fakes, navigation, loadDemoData: () => loadDemoData(stores) };
+    Object.assign(globalThis, { benchnote });
   }, [stores, fakes, navigation]);
 
   return (

@@ -6,6 +6,7 @@ import { createPhotoImportStore } from './photoImportStore';
 import { createProjectActions } from './projectActions';
 import { createRecordingActions } from './recordingActions';
 import { createRecordingStore } from './recordingStore';
+import { removeReportFiles } from './reportStore';
 import { createSessionActions } from './sessionActions';
 import { createSyncStore } from './syncStore';
 import { createWidgetStore } from './widgetStore';
@@ -44,6 +45,7 @@ export async function loadAppStores(services: Services) {
 /** Starts the timers and listeners of all stores. Returns the function that stops them. */
 export function startBackgroundTasks(stores: AppStores): Unsubscribe {
   stores.photoImportStore.resumeImports();
+  void removeReportFiles(stores.services.cacheFiles);
   const stopFunctions = [
     stores.storageStore.startWriteRetries(),
     stores.photoFileStore.startCleanup(),

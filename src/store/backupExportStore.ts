@@ -5,7 +5,6 @@ import { getProjectsByRecentUse } from '../domain/projects';
 import type { Photo, Project } from '../domain/records';
 import { getDeviceLocalTime } from '../domain/time';
 import { getBackupErrorMessage } from '../lib/backup/backupErrors';
-import type { BackupTask, Progress } from '../lib/backup/backupTask';
 import {
   getExportContents,
   isWithinExportLimits,
@@ -16,7 +15,8 @@ import {
   type PhotoByteCounts,
 } from '../lib/backup/exportContents';
 import { assertFreeSpace, getMissingByteCount } from '../lib/backup/freeSpace';
-import { createTaskRunner } from '../lib/backup/taskRunner';
+import type { TaskContext, Progress } from '../lib/tasks/taskContext';
+import { createTaskRunner } from '../lib/tasks/taskRunner';
 
 export interface ProjectChoice {
   project: Project;
@@ -78,7 +78,7 @@ export function createBackupExportStore({ services, journalStore, backupStore, t
     state.setState(({ choices }) => ({ choices: choices.map((choice) => ({ ...choice, ...getFields(choice) })) }));
   }
 
-  async function measureProjects({ signal }: BackupTask): Promise<void> {
+  async function measureProjects({ signal }: TaskContext): Promise<void> {
     photoByteCounts = await measurePhotoFiles(documentFiles, getJournal(), signal, photoByteCounts);
     const sizes = getProjectsByRecentUse(getJournal()).map((project) => ({
       project,
@@ -96,7 +96,7 @@ export function createBackupExportStore({ services, journalStore, backupStore, t
     return getExportContents(getJournal(), projects, photoByteCounts);
   }
 
-  async function writeFile(contents: ExportContents, task: BackupTask): Promise<ExportedFile> {
+  async function writeFile(contents: ExportContents, task: TaskContext): Promise<ExportedFile> {
     const { size, records } = contents;
     if ((await getMissingByteCount(cacheFiles, size.estimatedByteCount)) > 0) await backupStore.reclaimSharedFiles();
     await assertFreeSpace(cacheFiles, size.estimatedByteCount);

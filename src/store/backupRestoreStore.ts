@@ -3,11 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { AppStores } from './appStores';
 import { getPhotoPath } from '../domain/records';
 import { getBackupErrorMessage, InvalidBackupError } from '../lib/backup/backupErrors';
-import type { BackupTask, Progress } from '../lib/backup/backupTask';
 import type { Backup } from '../lib/backup/readBackup';
 import { createRestoreFiles } from '../lib/backup/restoreFiles';
 import { getRestoreChanges, planRestore, type RestorePlan, type RestoreTarget } from '../lib/backup/restorePlan';
-import { createTaskRunner } from '../lib/backup/taskRunner';
+import type { TaskContext, Progress } from '../lib/tasks/taskContext';
+import { createTaskRunner } from '../lib/tasks/taskRunner';
 
 export interface RestorePreview {
   backup: Backup;
@@ -42,7 +42,7 @@ export function createBackupRestoreStore(stores: AppStores) {
   };
 
   /** Returns the step that follows. */
-  async function pickAndCheckFile(task: BackupTask): Promise<RestoreStep> {
+  async function pickAndCheckFile(task: TaskContext): Promise<RestoreStep> {
     const pickedFile = await services.filePicker.pickFile();
     if (pickedFile === null) return { name: 'idle' };
 
@@ -71,7 +71,7 @@ export function createBackupRestoreStore(stores: AppStores) {
     if (nextStep !== undefined) setStep(nextStep);
   }
 
-  async function applyBackup({ backup, includesDeleted }: RestorePreview, task: BackupTask): Promise<void> {
+  async function applyBackup({ backup, includesDeleted }: RestorePreview, task: TaskContext): Promise<void> {
     // Planned again, because sync may have changed the journal since the preview.
     const plan = await planRestore(target, backup, task.signal);
     const { added, missing, deleted } = plan.photoFiles;

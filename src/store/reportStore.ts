@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { CoreStores } from './coreStores';
-import type { BackupTask, Progress } from '../lib/backup/backupTask';
-import { createTaskRunner } from '../lib/backup/taskRunner';
 import type { ReportFile, ReportOutput } from '../lib/report/createReportFiles';
 import type { PhotoSize } from '../lib/report/photoRows';
 import type { Report } from '../lib/report/report';
 import { isDiskFullError } from '../lib/storage/isDiskFullError';
+import type { TaskContext, Progress } from '../lib/tasks/taskContext';
+import { createTaskRunner } from '../lib/tasks/taskRunner';
 import type { FileStore } from '../services/FileStore';
 
 const REPORTS_DIRECTORY = 'reports';
@@ -59,7 +59,7 @@ export function createReportStore({ services, entitlementStore, toastStore }: Co
     }
   }
 
-  async function writeFiles(report: Report, task: BackupTask): Promise<ReportOutput> {
+  async function writeFiles(report: Report, task: TaskContext): Promise<ReportOutput> {
     const { createReportFiles } = await import('../lib/report/createReportFiles');
     await removeReportFiles(services.cacheFiles);
     return createReportFiles({ ...task, report, services, directory: `${REPORTS_DIRECTORY}/${services.createId()}` });

@@ -8,8 +8,8 @@ import { DEFAULT_FILTERS, type SearchFilters } from '../lib/search/filters';
 import { createResultFinder, type FindResults, type SearchResults } from '../lib/search/findResults';
 import { isQueryTooLong, parseQuery } from '../lib/search/matchesQuery';
 import type { GroupName } from '../lib/search/resultItems';
-import { runInSlices, type Task } from '../lib/search/runInSlices';
 import { createIndexBuilder } from '../lib/search/searchIndex';
+import { runInSlices, type Task } from '../lib/tasks/runInSlices';
 import type { Unsubscribe } from '../services/System';
 
 const SUGGESTION_COUNT = 3;

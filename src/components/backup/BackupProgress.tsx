@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { BackupHeading } from './BackupHeading';
-import type { Progress } from '../../lib/backup/backupTask';
+import type { Progress } from '../../lib/tasks/taskContext';
 import { Illustration } from '../illustrations/Illustration';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatCount, formatInteger } from '../../domain/text';
 import { EXPORT_LIMITS } from '../../lib/backup/backupFormat';
 import { isWithinExportLimits, sumExportSizes, type ExportSize } from '../../lib/backup/exportContents';
-import { formatByteCount } from '../../lib/backup/formatByteCount';
+import { formatByteCount } from '../../lib/format/formatByteCount';
 import type { ProjectChoice } from '../../store/backupExportStore';
 import { ProjectCover } from '../projects/ProjectCover';
 import { Banner } from '../ui/Banner';

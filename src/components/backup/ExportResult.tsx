@@ -8,7 +8,7 @@ import { BackupStats } from './BackupStats';
 import { RemotePhotosBanner } from './RemotePhotosBanner';
 import { formatCount } from '../../domain/text';
 import { useGoBack } from '../../hooks/useGoBack';
-import { formatByteCount } from '../../lib/backup/formatByteCount';
+import { formatByteCount } from '../../lib/format/formatByteCount';
 import type { BackupExportStore, ExportedFile } from '../../store/backupExportStore';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -6,7 +6,7 @@ import { ExportLayout } from './BackupLayout';
 import { BackupStats } from './BackupStats';
 import { RemotePhotosBanner } from './RemotePhotosBanner';
 import type { ExportSize } from '../../lib/backup/exportContents';
-import { formatByteCount } from '../../lib/backup/formatByteCount';
+import { formatByteCount } from '../../lib/format/formatByteCount';
 import { Illustration } from '../illustrations/Illustration';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { ReportFrame, type ReportStepProps } from './ReportFrame';
 import { ReportPreview } from './ReportPreview';
-import type { Progress } from '../../lib/backup/backupTask';
+import type { Progress } from '../../lib/tasks/taskContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ProgressBar } from '../ui/ProgressBar';

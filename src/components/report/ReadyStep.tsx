@@ -8,7 +8,7 @@ import { ReportPreview } from './ReportPreview';
 import { formatCount } from '../../domain/text';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useSingleTap } from '../../hooks/useSingleTap';
-import { formatByteCount } from '../../lib/backup/formatByteCount';
+import { formatByteCount } from '../../lib/format/formatByteCount';
 import type { ReportOutput } from '../../lib/report/createReportFiles';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

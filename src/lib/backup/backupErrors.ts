@@ -1,4 +1,4 @@
-import { formatByteCount } from './formatByteCount';
+import { formatByteCount } from '../format/formatByteCount';
 import { isDiskFullError } from '../storage/isDiskFullError';
 
 const INVALID_BACKUP_MESSAGES = {

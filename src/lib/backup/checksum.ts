@@ -1,8 +1,8 @@
 import { InvalidBackupError } from './backupErrors';
-import type { BackupTask } from './backupTask';
 import { concatBytes } from './concatBytes';
 import type { ComputeSha256 } from '../../services/BackupServices';
 import type { FileAppender, FileRangeReader } from '../../services/FileStore';
+import type { TaskContext } from '../tasks/taskContext';
 
 // A backup ends with its checksum: SHA-256 over the concatenated SHA-256 digests of each chunk of the bytes before it.
 // expo-crypto has no incremental digest, so hashing by chunk is what keeps memory bounded.
@@ -64,7 +64,7 @@ export async function assertChecksum(
   computeSha256: ComputeSha256,
   reader: FileRangeReader,
   expectedChecksum: string,
-  task: BackupTask,
+  task: TaskContext,
 ): Promise<void> {
   const endOffset = reader.byteCount - CHECKSUM_LENGTH;
   const chunkDigests: Uint8Array[] = [];

@@ -1,9 +1,9 @@
 import { EXPORT_LIMITS } from './backupFormat';
-import { FILE_BATCH_SIZE, mapInBatches } from './backupTask';
 import type { Journal } from '../../domain/journal';
 import { COLLECTION_NAMES, getPhotoPath, type Project, type RecordSet } from '../../domain/records';
 import { getProjectRecords } from '../../domain/recordTrees';
 import type { FileStore } from '../../services/FileStore';
+import { FILE_BATCH_SIZE, mapInBatches } from '../tasks/taskContext';
 
 /** The JSON of a typical record, without a session's notes. */
 const RECORD_BYTE_COUNT = 250;

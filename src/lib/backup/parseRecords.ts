@@ -2,9 +2,9 @@ import { z } from 'zod/v3';
 
 import { InvalidBackupError } from './backupErrors';
 import { mapCollections, type BackupRecords, type RecordCounts } from './backupFormat';
-import { mapInBatches, type BackupTask } from './backupTask';
 import { COLLECTION_NAMES, type CollectionName, type SharedRecord } from '../../domain/records';
 import { RECORD_SCHEMAS } from '../../domain/recordSchemas';
+import { mapInBatches, type TaskContext } from '../tasks/taskContext';
 
 /** Leaves the elements unvisited, so that they can be parsed in batches. */
 const collectionsSchema = z.object(mapCollections(() => z.custom<unknown[]>(Array.isArray)));
@@ -33,7 +33,7 @@ function parseRecord(name: CollectionName, json: unknown, parsedIds: IdSets): Sh
 export async function parseRecords(
   json: unknown,
   expectedCounts: RecordCounts,
-  task: BackupTask,
+  task: TaskContext,
 ): Promise<BackupRecords> {
   const { data: collections, error } = collectionsSchema.safeParse(json);
   if (collections === undefined)

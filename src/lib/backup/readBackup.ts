@@ -6,7 +6,6 @@ import {
   RESTORE_LIMITS,
   type BackupRecords,
 } from './backupFormat';
-import { createSubtask, forEachPhoto, type BackupTask } from './backupTask';
 import { assertChecksum, assertDigest } from './checksum';
 import { parseManifest } from './manifest';
 import { parseRecords } from './parseRecords';
@@ -14,6 +13,7 @@ import { readZipDirectory, type ZipEntry } from './zipDirectory';
 import { assertEntrySize, readZipEntry } from './zipEntry';
 import type { ComputeSha256 } from '../../services/BackupServices';
 import type { FileRangeReader } from '../../services/FileStore';
+import { createSubtask, forEachPhoto, type TaskContext } from '../tasks/taskContext';
 
 export interface BackupPhotoFile {
   photoId: string;
@@ -66,7 +66,7 @@ function parseJson(name: string, bytes: Uint8Array): unknown {
 export async function readBackup(
   computeSha256: ComputeSha256,
   reader: FileRangeReader,
-  task: BackupTask,
+  task: TaskContext,
 ): Promise<Backup> {
   const { comment, entries } = await readZipDirectory(reader);
   const { getEntry, hasEntry } = createEntryIndex(entries);

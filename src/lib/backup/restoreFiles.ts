@@ -1,12 +1,12 @@
 import { assertWithinLimit } from './backupErrors';
 import { RESTORE_LIMITS } from './backupFormat';
-import { createSubtask, forEachPhoto, type BackupTask } from './backupTask';
 import { assertFreeSpace } from './freeSpace';
 import type { Backup, BackupPhotoFile } from './readBackup';
 import { getPhotoPath } from '../../domain/records';
 import type { PickedFile } from '../../services/BackupServices';
 import type { FileRangeReader } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
+import { createSubtask, forEachPhoto, type TaskContext } from '../tasks/taskContext';
 
 /** The part of the progress bar that extraction takes; moving the extracted files takes the rest. */
 const EXTRACTION_FRACTION = 0.9;
@@ -30,7 +30,7 @@ export function createRestoreFiles(
   }
 
   /** Checks `pickedFile`, and keeps it open until `removeFiles`. */
-  async function openBackup(pickedFile: PickedFile, task: BackupTask): Promise<Backup> {
+  async function openBackup(pickedFile: PickedFile, task: TaskContext): Promise<Backup> {
     await importArchive(pickedFile);
     task.signal.throwIfAborted();
     const { readBackup } = await import('./readBackup');
@@ -39,7 +39,7 @@ export function createRestoreFiles(
   }
 
   /** Never replaces an existing file, and so never removes one when it rolls back. */
-  async function commitPhotos(photoFiles: readonly BackupPhotoFile[], task: BackupTask): Promise<void> {
+  async function commitPhotos(photoFiles: readonly BackupPhotoFile[], task: TaskContext): Promise<void> {
     const committedPaths: string[] = [];
     try {
       for (const [index, { photoId }] of photoFiles.entries()) {
@@ -57,7 +57,7 @@ export function createRestoreFiles(
   }
 
   /** Adds all of `photoFiles` to the documents directory or, if it rejects, none of them. */
-  async function extractPhotos(photoFiles: readonly BackupPhotoFile[], task: BackupTask): Promise<void> {
+  async function extractPhotos(photoFiles: readonly BackupPhotoFile[], task: TaskContext): Promise<void> {
     const requiredByteCount = photoFiles.reduce((total, file) => total + file.byteCount, 0);
     await assertFreeSpace(documentFiles, requiredByteCount);
     task.signal.throwIfAborted();

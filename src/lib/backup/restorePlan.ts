@@ -1,11 +1,11 @@
 import { mapCollections, type BackupRecords, type RecordCounts } from './backupFormat';
-import { FILE_BATCH_SIZE, mapInBatches } from './backupTask';
 import type { Backup, BackupPhotoFile } from './readBackup';
 import { sumCounts } from './recordCounts';
 import type { Journal } from '../../domain/journal';
 import { mergeRecord } from '../../domain/mergeRecord';
 import { COLLECTION_NAMES, type CollectionName, type RecordSet, type SharedRecord } from '../../domain/records';
 import { SECOND_MS } from '../../domain/time';
+import { FILE_BATCH_SIZE, mapInBatches } from '../tasks/taskContext';
 
 type BackupRecord = SharedRecord<CollectionName>;
 

@@ -7,7 +7,6 @@ import {
   mapCollections,
   RESTORE_LIMITS,
 } from './backupFormat';
-import { forEachPhoto, mapInBatches, type BackupTask } from './backupTask';
 import { CHECKSUM_LENGTH, computeHexDigest, createChecksumWriter } from './checksum';
 import type { ExportContents } from './exportContents';
 import type { Manifest } from './manifest';
@@ -17,6 +16,7 @@ import { COLLECTION_NAMES, getPhotoPath, type JournalRecord, type RecordSet } fr
 import { getDeviceLocalTime } from '../../domain/time';
 import type { FileAppender } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
+import { forEachPhoto, mapInBatches, type TaskContext } from '../tasks/taskContext';
 
 const encodeJson = (value: object) => new TextEncoder().encode(JSON.stringify(value));
 
@@ -36,7 +36,7 @@ export async function writeBackup(
   services: Pick<Services, 'computeSha256' | 'documentFiles' | 'getCurrentTime'>,
   { records, photoFileIds }: ExportContents,
   appender: FileAppender,
-  task: BackupTask,
+  task: TaskContext,
 ): Promise<void> {
   const createdAt = services.getCurrentTime();
   const checksumWriter = createChecksumWriter(services.computeSha256, appender);

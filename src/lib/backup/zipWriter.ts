@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 
-import { mapInBatches } from './backupTask';
 import { concatBytes } from './concatBytes';
+import { mapInBatches } from '../tasks/taskContext';
 
 interface ZipWriterOptions {
   entryNames: readonly string[];

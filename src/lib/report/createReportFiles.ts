@@ -4,7 +4,7 @@ import { getReportFileName } from './fileName';
 import { packGroups } from './packGroups';
 import { printBatches } from './printBatches';
 import type { ReportJob } from './reportJob';
-import { createSubtask } from '../backup/backupTask';
+import { createSubtask } from '../tasks/taskContext';
 
 /** Merging holds about three times the output in memory. */
 const MAX_FILE_BYTE_COUNT = 50_000_000;

@@ -7,9 +7,9 @@ import {
   sortEntries,
   type SearchFilters,
 } from './filters';
-import type { Task } from './runInSlices';
 import type { Entry, MaterialEntry, NextStepEntry, ProjectEntry, SearchIndex, SessionEntry } from './searchIndex';
 import type { Issue, Photo } from '../../domain/records';
+import type { Task } from '../tasks/runInSlices';
 
 /** The entries that pass the filters, in the sort order. A query is matched against these. */
 export interface Candidates {

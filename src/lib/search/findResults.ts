@@ -1,9 +1,9 @@
 import { selectCandidates, type Candidates } from './candidates';
 import type { SearchFilters } from './filters';
 import { filterByTerms, parseQuery } from './matchesQuery';
-import type { Task } from './runInSlices';
 import type { Entry, MaterialEntry, SearchIndex } from './searchIndex';
 import { splitIntoChunks } from '../../domain/collections';
+import type { Task } from '../tasks/runInSlices';
 
 const ENTRIES_PER_STEP = 250;
 

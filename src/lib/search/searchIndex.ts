@@ -1,11 +1,11 @@
 import { memoizeByText } from './memoizeByText';
 import { normalizeText } from './normalizeText';
-import type { Task } from './runInSlices';
 import type { Journal } from '../../domain/journal';
 import { getMaterialKey } from '../../domain/materials';
 import { getSavedSessions } from '../../domain/projects';
 import type { Issue, MaterialUse, NextStep, Photo, Project, Session } from '../../domain/records';
 import { getDeviceLocalTime, getLocalStartTime, type LocalTime } from '../../domain/time';
+import type { Task } from '../tasks/runInSlices';
 
 /** What a result is labelled and sorted by. A session shares it with its photos, materials and issues. */
 export interface EntryContext {

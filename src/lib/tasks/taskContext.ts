@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '../../domain/collections';
+import { forEachInChunks } from './chunking';
 import { formatInteger } from '../../domain/text';
 
 export interface Progress {
@@ -9,7 +9,7 @@ export interface Progress {
 }
 
 /** Passed to long-running work, which rejects soon after `signal` is aborted. */
-export interface BackupTask {
+export interface TaskContext {
   signal: AbortSignal;
   reportProgress(progress: Progress): void;
 }
@@ -19,12 +19,6 @@ const RECORD_BATCH_SIZE = 200;
 /** For work that makes a synchronous file system call per item. */
 export const FILE_BATCH_SIZE = 50;
 
-/** Uses a timer, because React Native runs promises and `setImmediate` as microtasks, ahead of touches and rendering. */
-async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
-  signal.throwIfAborted();
-}
-
 /** Maps `items`, yielding to the event loop between batches. */
 export async function mapInBatches<Item, Result>(
   items: readonly Item[],
@@ -33,15 +27,15 @@ export async function mapInBatches<Item, Result>(
   batchSize = RECORD_BATCH_SIZE,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const batch of splitIntoChunks(items, batchSize)) {
-    if (results.length > 0) await yieldToEventLoop(signal);
-    results.push(...batch.map((item) => mapItem(item)));
-  }
+  await forEachInChunks(items, batchSize, (item) => {
+    signal.throwIfAborted();
+    results.push(mapItem(item));
+  });
   return results;
 }
 
 /** Returns a task whose progress covers [`startFraction`, `endFraction`] of `task`. */
-export function createSubtask(task: BackupTask, startFraction: number, endFraction: number): BackupTask {
+export function createSubtask(task: TaskContext, startFraction: number, endFraction: number): TaskContext {
   return {
     signal: task.signal,
     reportProgress: ({ label, fraction }) =>
@@ -52,7 +46,7 @@ export function createSubtask(task: BackupTask, startFraction: number, endFracti
 /** Visits one photo at a time, reporting "Photo 41 of 300". */
 export async function forEachPhoto<Item>(
   photos: readonly Item[],
-  task: BackupTask,
+  task: TaskContext,
   visitPhoto: (photo: Item) => Promise<unknown>,
 ): Promise<void> {
   for (const [index, photo] of photos.entries()) {

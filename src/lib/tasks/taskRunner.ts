@@ -1,4 +1,4 @@
-import type { BackupTask, Progress } from './backupTask';
+import type { TaskContext, Progress } from './taskContext';
 import type { System } from '../../services/System';
 import { createSerialQueue } from '../serialQueue';
 
@@ -20,7 +20,7 @@ export function createTaskRunner(system: System) {
   }
 
   /** Resolves to the result of `performWork`, or to `undefined` if it failed or was cancelled. */
-  function runTask<Result>(performWork: (task: BackupTask) => Promise<Result>, listeners?: TaskListeners) {
+  function runTask<Result>(performWork: (task: TaskContext) => Promise<Result>, listeners?: TaskListeners) {
     const { signal } = controller;
     function reportProgress(progress: Progress): void {
       if (!signal.aborted) listeners?.onProgress(progress);
