@@ -1,9 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './src/global.css',
-  configPath: './tailwind.config.ts',
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = require('./metro.base')(__dirname);
