@@ -47,8 +47,9 @@ const isLive = (record: JournalRecord) => record.deletedAt === null;
 const compareIds = (left: JournalRecord, right: JournalRecord) => (left.id < right.id ? -1 : 1);
 
 export function createJournalIndex(initialRecordSets: readonly RecordSet[]): JournalIndex {
+  // concat copies natively, and is several times faster than flatMap on an interpreter.
   const getInitialRecords = <Name extends CollectionName>(name: Name) =>
-    initialRecordSets.flatMap<RecordTypes[Name]>((recordSet) => recordSet[name] ?? []);
+    Array<RecordTypes[Name]>().concat(...initialRecordSets.map((recordSet) => recordSet[name] ?? []));
 
   const tables: { [Name in CollectionName]: RecordTable<RecordTypes[Name]> } = {
     projects: new RecordTable(getInitialRecords('projects'), {

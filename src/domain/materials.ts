@@ -13,7 +13,7 @@ export function getMaterialKey(materialName: string): string {
 }
 
 /** Returns the first use of each distinct material, reading `sessions` in order and each session's uses newest first. */
-function getDistinctMaterials(journal: Journal, sessions: readonly Session[], maxCount: number): MaterialUse[] {
+function getDistinctMaterials(journal: Journal, sessions: Iterable<Session>, maxCount: number): MaterialUse[] {
   const usesByKey = new Map<string, MaterialUse>();
   const visitedNames = new Set<string>();
   for (const session of sessions) {
@@ -32,13 +32,16 @@ export function getRecentMaterials(journal: Journal, projectId: string): Materia
   return getDistinctMaterials(journal, getSavedSessions(journal, projectId), RECENT_MATERIAL_COUNT);
 }
 
+function* iterateSessions(journal: Journal, firstProjectId: string | null): Iterable<Session> {
+  if (firstProjectId !== null) yield* journal.getSessions(firstProjectId);
+  for (const { id } of getProjectsByRecentUse(journal)) {
+    if (id !== firstProjectId) yield* journal.getSessions(id);
+  }
+}
+
 /** Returns the latest use of every material in the journal, those of `projectId` first. */
 export function getKnownMaterials(journal: Journal, projectId: string | null, maxCount = Infinity): MaterialUse[] {
-  const otherSessions = getProjectsByRecentUse(journal)
-    .filter((project) => project.id !== projectId)
-    .flatMap((project) => journal.getSessions(project.id));
-  const ownSessions = projectId === null ? [] : journal.getSessions(projectId);
-  return getDistinctMaterials(journal, [...ownSessions, ...otherSessions], maxCount);
+  return getDistinctMaterials(journal, iterateSessions(journal, projectId), maxCount);
 }
 
 /** Returns "4 ml", "58", or `null` if no quantity was recorded. */

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useLastDefined } from './useLastDefined';
 import { useStores } from './useStores';
 import type { Journal } from '../domain/journal';
 
@@ -13,8 +13,14 @@ export function useJournal(): Journal {
 /** Like `useJournal`, but a screen that is covered by another ignores changes until it is focused again. */
 export function useScreenJournal(): Journal {
   const { journalStore } = useStores();
-  const isFocused = useIsFocused();
-  return useLastDefined(useJournalValue((journal) => (isFocused ? journal : undefined))) ?? journalStore.getJournal();
+  const [journal, setJournal] = useState(journalStore.getJournal);
+  useFocusEffect(
+    useCallback(() => {
+      setJournal(journalStore.getJournal());
+      return journalStore.state.subscribe((state) => setJournal(state.journal));
+    }, [journalStore]),
+  );
+  return journal;
 }
 
 /** Renders again only when the selected value changes. `selectValue` must return a record, a journal list or a primitive. */

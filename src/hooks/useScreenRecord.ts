@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { useGoBack } from './useGoBack';
 import { useJournalValue } from './useJournal';
-import { useLastDefined } from './useLastDefined';
 import type { Project } from '../domain/records';
 
 /**
@@ -12,13 +11,17 @@ import type { Project } from '../domain/records';
  */
 export function useScreenRecord<Value>(record: Value | undefined): Value | undefined {
   const goBack = useGoBack();
-  const isFocused = useIsFocused();
+  const isMissing = record === undefined;
+  const [lastRecord, setLastRecord] = useState(record);
+  if (!isMissing && record !== lastRecord) setLastRecord(record);
 
-  useEffect(() => {
-    if (record === undefined && isFocused) goBack();
-  }, [record, isFocused, goBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isMissing) goBack();
+    }, [isMissing, goBack]),
+  );
 
-  return useLastDefined(record);
+  return record ?? lastRecord;
 }
 
 export function useScreenProject(projectId: string): Project | undefined {

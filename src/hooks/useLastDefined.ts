@@ -1,8 +1,0 @@
-import { useState } from 'react';
-
-/** Returns `value`, or the last defined value while it is `undefined`. */
-export function useLastDefined<Value>(value: Value | undefined): Value | undefined {
-  const [lastValue, setLastValue] = useState(value);
-  if (value !== undefined && value !== lastValue) setLastValue(value);
-  return value ?? lastValue;
-}
