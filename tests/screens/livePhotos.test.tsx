@@ -86,3 +86,14 @@ it('finds photo files after the documents directory moves', async () => {
 
   expect(device.system.sharedFiles.map(({ uri }) => uri)).toEqual([...movedFiles.keys()]);
 });
+
+it('shows the session when Finish is undone from the photo viewer', async () => {
+  await pressButton('Photo');
+  await findPhotos();
+  await pressButton('Finish');
+  await pressButton('Open photo 1');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});

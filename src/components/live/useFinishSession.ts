@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useEntrySheets } from './useEntrySheets';
+import { useOverlayControls } from '../../hooks/useOverlay';
 import { useStores } from '../../hooks/useStores';
 
 /** Returns a function that saves the session and shows its project's Resume, with Undo. */
@@ -10,6 +11,7 @@ export function useFinishSession(sessionId: string, projectId: string): () => vo
   // The container's navigation outlives this screen, which has closed by the time Undo is pressed.
   const rootNavigation = useContext(NavigationContainerRefContext);
   const { recordingActions, toastStore } = useStores();
+  const { closeAllOverlays } = useOverlayControls();
   const openEntrySheet = useEntrySheets(sessionId, projectId);
 
   return () => {
@@ -25,6 +27,8 @@ export function useFinishSession(sessionId: string, projectId: string): () => vo
     rootNavigation?.dispatch(StackActions.popTo('Resume', { projectId }));
     toastStore.showSuccess('Session saved', () => {
       result.undo();
+      // The toast also appears in the photo viewer, which would cover the session.
+      closeAllOverlays();
       rootNavigation?.navigate('LiveSession', { sessionId });
     });
   };
