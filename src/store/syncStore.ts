@@ -16,7 +16,8 @@ export function createSyncStore(stores: CoreStores, recordingStore: RecordingSto
 
   /** Syncs at launch, on foreground and on every network change, if the user is signed in. */
   function startSync(): Unsubscribe {
-    const launchTimeoutId = setTimeout(lifecycle.resumeSync, LAUNCH_DELAY_MS);
+    const isSignedIn = lifecycle.state.getState().account !== null;
+    const launchTimeoutId = isSignedIn ? setTimeout(lifecycle.resumeSync, LAUNCH_DELAY_MS) : undefined;
     const stopFunctions = [
       () => clearTimeout(launchTimeoutId),
       engineHost.startVersionTracking(),

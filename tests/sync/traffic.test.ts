@@ -137,3 +137,11 @@ it('replaces its listeners once they hold more than 5,000 documents', async () =
   expect(watchCollection).toHaveBeenCalledTimes(6);
   expect(device.getPhase()).toBe('upToDate');
 });
+
+it('connects once after a sign-in that directly follows the launch', async () => {
+  const device = await launchDevice();
+  const connect = jest.spyOn(getRemoteJournal(device), 'connect');
+  await signIn(device);
+
+  expect(connect).toHaveBeenCalledTimes(1);
+});
