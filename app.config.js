@@ -6,6 +6,14 @@ const SYNC_VARIABLE_NAMES = {
   googleWebClientId: 'GOOGLE_WEB_CLIENT_ID',
 };
 
+/** Apple counts data that is stored in the developer's Firebase project as collected. */
+const SYNC_DATA_TYPES = ['UserID', 'EmailAddress', 'OtherUserContent'].map((typeName) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${typeName}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+}));
+
 /** Returns `null` if none of the variables is set, which builds the app without sync. */
 function readSyncSettings(environment) {
   const variableNames = Object.values(SYNC_VARIABLE_NAMES);
@@ -23,7 +31,11 @@ module.exports = ({ config }) => {
 
   return {
     ...config,
-    ios: { ...ios, usesAppleSignIn: true },
+    ios: {
+      ...ios,
+      usesAppleSignIn: true,
+      privacyManifests: { ...ios.privacyManifests, NSPrivacyCollectedDataTypes: SYNC_DATA_TYPES },
+    },
     plugins: [...config.plugins, 'expo-apple-authentication'],
     extra: { ...config.extra, sync },
   };

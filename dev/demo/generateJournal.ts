@@ -66,7 +66,7 @@ const MATERIALS = [
 ];
 
 /** Returns a deterministic generator of numbers in [0, 1): a 32-bit linear congruential generator. */
-export function createRandom(seed: number): () => number {
+function createRandom(seed: number): () => number {
   let state = seed;
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;

@@ -1,6 +1,6 @@
 import { simulateFault, type FaultMode, type SyncControls } from './syncControls';
 import type { CollectionName } from '../../src/domain/records';
-import { createSerialQueue } from '../../src/lib/serialQueue';
+import { createSerialQueue } from '../../src/lib/tasks/serialQueue';
 import type { DocumentPage, RemoteJournal } from '../../src/services/RemoteJournal';
 import type { SyncBackend } from '../../src/services/SyncBackend';
 import { SyncError } from '../../src/services/SyncError';

@@ -27,10 +27,10 @@ function createMemoryJournal(pageSize: number) {
     connect: async () => undefined,
     readFirstPage,
     watchCollection(name, cursor, observer) {
-      const listener = (document: StoredDocument) => document.name === name && observer.onDocuments([document]);
-      listeners.add(listener);
+      const handleDocument = (document: StoredDocument) => document.name === name && observer.onDocuments([document]);
+      listeners.add(handleDocument);
       observer.onDocuments(findDocuments(name, cursor));
-      return () => void listeners.delete(listener);
+      return () => void listeners.delete(handleDocument);
     },
     waitForObservers: async () => undefined,
     readDocument: async (_name, id) => documents.get(id) ?? null,

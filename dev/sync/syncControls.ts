@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CollectionName } from '../../src/domain/records';
 import { SECOND_MS } from '../../src/domain/time';
-import { waitForTimeout } from '../../src/lib/sync/batching';
+import { waitForTimeout } from '../../src/lib/tasks/chunking';
 import { SyncError } from '../../src/services/SyncError';
 
 export const FAULT_MODES = ['succeed', 'delay', 'fail', 'refuse'] as const;

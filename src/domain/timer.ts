@@ -19,7 +19,7 @@ export function isTimerRunning(timer: Timer): boolean {
   return timer.intervalStartedAt !== null;
 }
 
-export function getElapsedMs(timer: Timer, nowMs: number): number {
+function getElapsedMs(timer: Timer, nowMs: number): number {
   // Clamp to 0: the device clock can move backward while intervalStartedAt is set.
   const runningMs = timer.intervalStartedAt === null ? 0 : Math.max(0, nowMs - timer.intervalStartedAt);
   return Math.min(MAX_DURATION_SEC * SECOND_MS, timer.accumulatedMs + runningMs);

@@ -4,7 +4,7 @@ import { removeById } from '../domain/collections';
 import { createPhoto } from '../domain/recordFactories';
 import { getPhotoErrorMessage } from '../lib/photos/getPhotoErrorMessage';
 import type { PendingPhoto } from '../lib/photos/photoFiles';
-import { createSerialQueue } from '../lib/serialQueue';
+import { createSerialQueue } from '../lib/tasks/serialQueue';
 
 interface PhotoImport extends PendingPhoto {
   sessionId: string;

@@ -84,7 +84,7 @@ export function createSyncLifecycle({ services, storageStore, toastStore }: Core
     loadBackend,
     setAccount,
     stopSync,
-    reconnect: () => engine?.resumeSync(),
+    reconnectEngine: () => engine?.resumeSync(),
     resumeSync: () => (engine === null ? void observeAccount() : engine.resumeSync()),
     retrySync: () => (engine === null ? void observeAccount() : engine.retryFailures()),
   };

@@ -21,7 +21,7 @@ export function createSyncStore(stores: CoreStores, recordingStore: RecordingSto
     const stopFunctions = [
       () => clearTimeout(launchTimeoutId),
       engineHost.startVersionTracking(),
-      services.onNetworkChange(lifecycle.reconnect),
+      services.onNetworkChange(lifecycle.reconnectEngine),
       services.system.onAppStateChange((appState) => appState === 'foreground' && lifecycle.resumeSync()),
       lifecycle.stopSync,
     ];

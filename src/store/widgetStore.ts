@@ -1,6 +1,6 @@
 import type { CoreStores } from './coreStores';
 import { buildWidgetSnapshot } from '../domain/widgetSnapshot';
-import { createSerialQueue } from '../lib/serialQueue';
+import { createSerialQueue } from '../lib/tasks/serialQueue';
 import type { Unsubscribe } from '../services/System';
 
 /** Keeps the published widget snapshot equal to the journal's. */

@@ -16,7 +16,7 @@ const LEG_LENGTH = 450;
 const BRASS = '#D9B25A';
 
 /** The grain runs along x. Each `seed` gives a different board. */
-export function createWalnutTexture(finish: Finish, seed: number): Texture {
+function createWalnutTexture(finish: Finish, seed: number): Texture {
   const [darkColor, lightColor] = finish === 'oiled' ? ['#41241A', '#935C36'] : ['#634838', '#A5866B'];
   return ([x, y, z]) => {
     const across = y + z * 0.8 + seed * 300;

@@ -5,7 +5,6 @@ import { BackupDrawing } from './drawings/BackupDrawing';
 import { ErrorDrawing } from './drawings/ErrorDrawing';
 import { JournalDrawing } from './drawings/JournalDrawing';
 import { NoResultsDrawing } from './drawings/NoResultsDrawing';
-import { OfflineDrawing } from './drawings/OfflineDrawing';
 import { PhotosDrawing } from './drawings/PhotosDrawing';
 import { ReportDrawing } from './drawings/ReportDrawing';
 import { SearchDrawing } from './drawings/SearchDrawing';
@@ -28,7 +27,6 @@ const DRAWINGS = {
   backup: BackupDrawing,
   report: ReportDrawing,
   voice: VoiceDrawing,
-  offline: OfflineDrawing,
 };
 
 export type IllustrationName = keyof typeof DRAWINGS;

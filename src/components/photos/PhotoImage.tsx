@@ -18,7 +18,7 @@ export interface PhotoImageProps {
   hasPlaceholderText?: boolean;
 }
 
-export function MissingPhoto({ message }: { message?: string }) {
+function MissingPhoto({ message }: { message?: string }) {
   return (
     <View className="absolute inset-0 items-center justify-center gap-2 bg-border p-2">
       <Icon icon={SmartPhone01Icon} size={message === undefined ? 20 : 28} color="secondary" />

@@ -1,7 +1,7 @@
 import { MAX_PHOTO_EDGE_PX } from '../../domain/limits';
 import { getPhotoPath } from '../../domain/records';
 import type { Services } from '../../services/Services';
-import { createSerialQueue } from '../serialQueue';
+import { createSerialQueue } from '../tasks/serialQueue';
 
 /** A picked image that is waiting to be encoded. */
 export interface PendingPhoto {

@@ -28,14 +28,14 @@ export async function parseTranscript(
 ): Promise<ParsedTranscript> {
   if (!canClassifyLanguage(languageTag)) return parseAsWork(transcript);
 
-  const [{ classifyTranscript }, { findSpokenDurationSec }, { isEnglish }, { tokenize }] = await Promise.all([
+  const [{ classifyTranscript }, { findSpokenDurationSec }, { isEnglish }, { tokenizeText }] = await Promise.all([
     import('../voice/classifyTranscript'),
     import('../voice/findSpokenDuration'),
     import('../voice/isEnglish'),
     import('../voice/tokenize'),
   ]);
   // Typed text need not be in the language of languageTag.
-  if (!isEnglish(tokenize(transcript))) return parseAsWork(transcript);
+  if (!isEnglish(tokenizeText(transcript))) return parseAsWork(transcript);
 
   const { work, materials, issues, nextSteps } = classifyTranscript(transcript, knownMaterialNames);
   return {

@@ -1,6 +1,6 @@
-import type { KeyValueStorage } from '../../services/KeyValueStorage';
-import { createSerialQueue } from '../serialQueue';
 import { FORMAT_KEY, STORAGE_FORMAT } from './storageFormat';
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
+import { createSerialQueue } from '../tasks/serialQueue';
 
 export interface WriteQueue {
   /** Schedules `value` to be stored as JSON. Values queued in one task are written in one batch. */

@@ -2,6 +2,7 @@ import { appendToGroup, groupBy, splitIntoChunks } from '../../domain/collection
 import type { Journal } from '../../domain/journal';
 import { COLLECTION_NAMES, type CollectionName, type JournalRecord, type RecordSet } from '../../domain/records';
 import { getShardKey } from '../storage/storageFormat';
+import { forEachInChunks, waitForTimeout } from '../tasks/chunking';
 
 /** These sizes keep one task within a frame on an interpreter. */
 const SCANNED_RECORDS_PER_TASK = 2000;
@@ -10,21 +11,6 @@ const SHARDS_PER_TASK = 8;
 export interface RecordEntry {
   name: CollectionName;
   record: JournalRecord;
-}
-
-export const waitForTimeout = (durationMs: number) => new Promise<void>((resolve) => setTimeout(resolve, durationMs));
-
-/** Visits `items` in order, yielding to the event loop after every `chunkSize` of them. */
-export async function forEachInChunks<Item>(
-  items: Iterable<Item>,
-  chunkSize: number,
-  visitItem: (item: Item) => void,
-): Promise<void> {
-  let visitedCount = 0;
-  for (const item of items) {
-    visitItem(item);
-    if (++visitedCount % chunkSize === 0) await waitForTimeout(0);
-  }
 }
 
 /** Visits every record, tombstones included, without blocking a frame. */

@@ -1,11 +1,12 @@
-import { forEachInChunks, waitForTimeout, writeByShard, type RecordEntry } from './batching';
+import { writeByShard, type RecordEntry } from './batching';
 import { mergeServerRecords } from './mergeServerRecords';
 import type { RecordKey, SyncContext } from './syncContext';
 import { mergeRecord } from '../../domain/mergeRecord';
 import type { CollectionName } from '../../domain/records';
 import { RECORD_SCHEMAS } from '../../domain/recordSchemas';
 import type { RemoteDocument } from '../../services/RemoteJournal';
-import { createSerialQueue } from '../serialQueue';
+import { forEachInChunks, waitForTimeout } from '../tasks/chunking';
+import { createSerialQueue } from '../tasks/serialQueue';
 
 /** Documents that arrive within this time share their storage writes and renders. */
 const BATCH_DELAY_MS = 100;

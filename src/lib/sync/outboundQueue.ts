@@ -1,7 +1,8 @@
-import { forEachInChunks, scanJournal, type RecordEntry } from './batching';
+import { scanJournal, type RecordEntry } from './batching';
 import type { RecordKey, SyncContext } from './syncContext';
 import { appendToGroup } from '../../domain/collections';
 import { forEachRecord, type RecordSet } from '../../domain/records';
+import { forEachInChunks } from '../tasks/chunking';
 
 const QUEUED_RECORDS_PER_TASK = 2000;
 

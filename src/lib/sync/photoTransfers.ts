@@ -1,7 +1,7 @@
 import type { RecordKey, SyncContext } from './syncContext';
 import type { Photo, TransferState } from '../../domain/records';
 import { getSyncErrorCode } from '../../services/SyncError';
-import { createSerialQueue } from '../serialQueue';
+import { createSerialQueue } from '../tasks/serialQueue';
 
 /** Copies photo files to and from a remote `MediaStore`, one at a time, and maintains `Photo.syncState`. */
 export function createPhotoTransfers(context: SyncContext, onTransferSettled: () => void) {

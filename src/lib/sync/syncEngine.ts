@@ -60,14 +60,14 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
   }
 
   function handleBatchSettled(): void {
-    if (isOnline() && !isListening() && outbound.getPendingCount() === 0) reconnect();
+    if (isOnline() && !isListening() && outbound.getPendingCount() === 0) reopenConnection();
     else recordProgress();
   }
 
   function handleDocumentsMerged(documentCount: number): void {
     pulledCount += documentCount;
     if (isListening()) listenedCount += documentCount;
-    if (listenedCount > MAX_LISTENED_DOCUMENT_COUNT) reconnect();
+    if (listenedCount > MAX_LISTENED_DOCUMENT_COUNT) reopenConnection();
     else recordProgress();
   }
 
@@ -108,7 +108,7 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
     pushChanges();
   }
 
-  function reconnect(): void {
+  function reopenConnection(): void {
     closeConnection();
     connection = 'connecting';
     retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -119,7 +119,7 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
   /** Reconnects without delay, and pushes the refused records again. */
   function resumeSync(): void {
     outbound.enqueueFailedRecords();
-    reconnect();
+    reopenConnection();
   }
 
   /** Also reads the malformed documents again, which takes a full pull because the cursors have passed them. */

@@ -1,6 +1,6 @@
+import { createSerialQueue } from './serialQueue';
 import type { TaskContext, Progress } from './taskContext';
 import type { System } from '../../services/System';
-import { createSerialQueue } from '../serialQueue';
 
 interface TaskListeners {
   onProgress: (progress: Progress) => void;

@@ -3,7 +3,7 @@ import { isEnglish } from './isEnglish';
 import { extractMaterials, type SpokenMaterial } from './materials/extractMaterials';
 import { parseClauses } from './parseClauses';
 import type { Category } from './splitting/clause';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 import { formatTokens } from './tokens/formatTokens';
 import { collapseWhitespace } from '../../domain/text';
 
@@ -18,7 +18,7 @@ export interface ClassifiedTranscript {
 
 /** Sorts English speech into four lists, each in spoken order. Speech that fits no other list is work. */
 export function classifyTranscript(transcript: string, knownMaterialNames: string[]): ClassifiedTranscript {
-  const tokens = tokenize(transcript);
+  const tokens = tokenizeText(transcript);
   if (!isEnglish(tokens)) return { work: [collapseWhitespace(transcript)], materials: [], issues: [], nextSteps: [] };
 
   const items = mergeClauses(parseClauses(tokens));

@@ -2,7 +2,7 @@ import { readAmount } from './amounts/readAmount';
 import { readNumber } from './amounts/readNumber';
 import { parseClauses } from './parseClauses';
 import type { ClassifiedClause } from './splitting/clause';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenize';
 import { isCraftVerb } from './tokens/lexicon';
 import { getNextToken, hasTag, hasWord, type Token } from './tokens/token';
 import {
@@ -98,7 +98,7 @@ function joinFragments(clauses: readonly ClassifiedClause[]): ClassifiedClause[]
  * waiting, machine and planned times do not count. The durations of the widest scope are added up.
  */
 export function findSpokenDurationSec(transcript: string): number | null {
-  const durations = joinFragments(parseClauses(tokenize(transcript)))
+  const durations = joinFragments(parseClauses(tokenizeText(transcript)))
     .filter(({ category }) => category !== 'nextSteps')
     .flatMap(findWorkingTimes);
   const widestScope = SCOPES.find((scope) => durations.some((duration) => duration.scope === scope));

@@ -89,6 +89,6 @@ function removeFillers(tokens: readonly Token[]): Token[] {
 }
 
 /** Splits `text` into tokens with their default tags, without fillers. A line break ends a sentence. */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   return removeFillers(text.split('\n').flatMap(tokenizeLine));
 }

@@ -1,5 +1,5 @@
 import { PhraseSet } from './PhraseSet';
-import { tokenize } from '../tokenize';
+import { tokenizeText } from '../tokenize';
 
 it.each([
   ['came|fell off', 'fell off', 2],
@@ -16,5 +16,5 @@ it.each([
   ['glue, glue stick', 'glue stick', 2],
   ['glue stick', 'glue, stick', 0],
 ])('matches %j against %j for %d tokens', (source, text, expected) => {
-  expect(new PhraseSet(source).getMatchLength(tokenize(text), 0)).toBe(expected);
+  expect(new PhraseSet(source).getMatchLength(tokenizeText(text), 0)).toBe(expected);
 });
