@@ -16,7 +16,7 @@ export function Chip({ label, tone, icon }: ChipProps) {
   return (
     <View className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1 ${backgroundClass}`}>
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <Text variant="chip" color={color} numberOfLines={1} className="shrink">
+      <Text variant="chip" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
         {label}
       </Text>
     </View>
@@ -30,7 +30,7 @@ export function ChipButton({ label, tone, icon, ...props }: ChipProps & Omit<Tou
     <Touchable className="max-w-[280px] py-1" {...props}>
       <View className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5 ${backgroundClass}`}>
         {icon && <Icon icon={icon} size={14} color={color} strokeWidth={2} />}
-        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
           {label}
         </Text>
       </View>

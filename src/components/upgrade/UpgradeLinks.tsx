@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 function TextLink({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable className="min-h-11 justify-center px-2.5" onPress={onPress}>
-      <Text variant="chip" color="accent">
+      <Text variant="chip" color="accent" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>

@@ -28,7 +28,7 @@ function RecordedTime({ recorder }: { recorder: VoiceRecorderStore }) {
   return (
     <View accessible role="timer" aria-label={`${elapsedText} of ${limitText}`} className="flex-row items-baseline">
       {/* DM Sans has no tabular figures, so a fixed width keeps the row still. */}
-      <Text variant="largeTitle" color={color} allowFontScaling={false} className="w-[72px]">
+      <Text variant="largeTitle" color={color} maxFontSizeMultiplier={1} className="w-[72px]">
         {elapsedText}
       </Text>
       <Text variant="heading" color="muted" maxFontSizeMultiplier={1.5}>{`/ ${limitText}`}</Text>
