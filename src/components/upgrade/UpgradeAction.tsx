@@ -14,7 +14,7 @@ const FAILURE_MESSAGE = 'The purchase didn’t go through. Try again, or restore
 function PurchaseError() {
   useEffect(() => AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE), []);
   return (
-    <Text role="alert" variant="chip" color="danger" className="text-center">
+    <Text role="alert" variant="chip" maxFontSizeMultiplier={1.3} color="danger" className="text-center">
       {FAILURE_MESSAGE}
     </Text>
   );
@@ -41,7 +41,7 @@ export function UpgradeAction({ upgradeStore }: { upgradeStore: UpgradeStore }) 
         isBusy={isPurchasing}
         onPress={upgradeStore.purchaseSelectedPlan}
       />
-      <Text variant="meta" color="muted" className="max-w-[300px] self-center text-center">
+      <Text variant="meta" maxFontSizeMultiplier={1.3} color="muted" className="max-w-[300px] self-center text-center">
         {formatRenewalTerms(selectedPlan)} Your records stay yours either way.
       </Text>
     </View>
