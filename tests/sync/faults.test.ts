@@ -130,3 +130,19 @@ it.each(Array.from({ length: 12 }, (_, index) => index * 70))(
     expect(getRemoteJournal(deviceB).documents.size).toBe(11);
   },
 );
+
+it.each([
+  ['readFirstPage', () => new Promise(() => {})],
+  ['watchCollection', () => () => {}],
+])('retries a pull whose %s never answers', async (methodName, stallRequest) => {
+  const device = await launchSignedInDevice();
+  jest.spyOn(getRemoteJournal(device), methodName).mockImplementationOnce(stallRequest);
+  await device.restartApp();
+  device.saveEdits({ projects: [project] });
+  await advanceTime();
+  expect(getRemoteJournal(device).documents.size).toBe(0);
+
+  await advanceTime(MINUTE_MS);
+
+  expect([...getRemoteJournal(device).documents.keys()]).toEqual([project.id]);
+});

@@ -6,10 +6,11 @@ import { createPusher } from './pusher';
 import type { SyncContext } from './syncContext';
 import type { EngineStatus } from './syncStatus';
 import { SECOND_MS } from '../../domain/time';
-import { getSyncErrorCode } from '../../services/SyncError';
+import { getSyncErrorCode, SyncError } from '../../services/SyncError';
 
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+const MIN_PULL_TIMEOUT_MS = 20 * SECOND_MS;
 /** The SDK keeps every document that a listener has received, this device's own writes included. These bound that. */
 const MAX_PUSH_COUNT_WITH_LISTENERS = 500;
 const MAX_LISTENED_DOCUMENT_COUNT = 5000;
@@ -23,6 +24,7 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
   let pullController = new AbortController();
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  let pullTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let pulledCount = 0;
   let listenedCount = 0;
 
@@ -66,6 +68,7 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
 
   function handleDocumentsMerged(documentCount: number): void {
     pulledCount += documentCount;
+    if (!isOnline() && !pullController.signal.aborted) restartPullTimeout();
     if (isListening()) listenedCount += documentCount;
     if (listenedCount > MAX_LISTENED_DOCUMENT_COUNT) reopenConnection();
     else recordProgress();
@@ -79,6 +82,7 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
 
   function closeConnection(): void {
     clearTimeout(retryTimeoutId);
+    clearTimeout(pullTimeoutId);
     pullController.abort();
   }
 
@@ -90,17 +94,28 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
     publishStatus();
   }
 
+  /** Retries a pull that makes no progress. The timeout grows with each failure, so that a slow network succeeds. */
+  function restartPullTimeout(): void {
+    clearTimeout(pullTimeoutId);
+    pullTimeoutId = setTimeout(
+      () => scheduleRetry(new SyncError('unavailable')),
+      MIN_PULL_TIMEOUT_MS + 2 * retryDelayMs,
+    );
+  }
+
   async function openConnection(): Promise<void> {
     pullController = new AbortController();
     const { signal } = pullController;
     const handleError = (error: unknown) => !signal.aborted && scheduleRetry(error);
     pulledCount = 0;
     listenedCount = 0;
+    restartPullTimeout();
 
     const pull = puller.startPull({ signal, onDocumentsMerged: handleDocumentsMerged, onListenerError: handleError });
     await Promise.all([pull, outboundLoad]).catch(handleError);
     if (signal.aborted) return;
 
+    clearTimeout(pullTimeoutId);
     connection = 'online';
     retryDelayMs = MIN_RETRY_DELAY_MS;
     photoTransfers.enqueuePhotos(local.getJournal().getRecords('photos'));

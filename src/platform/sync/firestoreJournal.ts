@@ -28,6 +28,8 @@ import { SyncError } from '../../services/SyncError';
 import type { Unsubscribe } from '../../services/System';
 
 const PAGE_SIZE = 200;
+/** Snapshots also come from the cache for a moment while online, when the SDK verifies a purged document. */
+const OFFLINE_DELAY_MS = 2000;
 /** Not a UUID, so no document has this id. */
 const PROBE_DOCUMENT_ID = 'connection-probe';
 
@@ -51,23 +53,32 @@ const readPage = wrapRequest(async (changesQuery: Query): Promise<DocumentPage> 
 
 function watchQuery(changesQuery: Query, observer: CollectionObserver): Unsubscribe {
   const options = { includeMetadataChanges: true };
-  let hasServerSnapshot = false;
+  let isCurrent = false;
+  let offlineTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  return onSnapshot(changesQuery, options, {
+  const unsubscribe = onSnapshot(changesQuery, options, {
     next(snapshot) {
       if (snapshot.metadata.fromCache) {
-        if (hasServerSnapshot) observer.onError(new SyncError('unavailable'));
+        if (isCurrent)
+          offlineTimeoutId = setTimeout(() => observer.onError(new SyncError('unavailable')), OFFLINE_DELAY_MS);
+        isCurrent = false;
         return;
       }
-      // The first server snapshot is read whole, because its changes omit what an ignored cached snapshot held.
-      const changedSnapshots = hasServerSnapshot
+      // After an ignored cached snapshot, the whole result is read, because the changes omit what that snapshot held.
+      const changedSnapshots = isCurrent
         ? snapshot.docChanges(options).flatMap((change) => (change.type === 'removed' ? [] : [change.doc]))
         : snapshot.docs;
-      hasServerSnapshot = true;
+      isCurrent = true;
+      clearTimeout(offlineTimeoutId);
       observer.onDocuments(getConfirmedDocuments(changedSnapshots));
     },
     error: (error) => observer.onError(convertError(error)),
   });
+
+  return () => {
+    clearTimeout(offlineTimeoutId);
+    unsubscribe();
+  };
 }
 
 /** The documents under `users/{uid}`. */
