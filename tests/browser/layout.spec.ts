@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { fillField, loadDemoData, pressButton, saveRecords, test } from '../support/browser';
+import { fillField, loadDemoData, pressButton, saveRecords, setSafeAreaInsets, test } from '../support/browser';
 import { buildProject } from '../support/builders';
 import { enlargeText } from '../support/largeText';
 
@@ -19,6 +19,8 @@ test.describe('Session (live) at 320 pt with 200% text and an 80-character title
   test.use({ viewport: { width: 320, height: 568 } });
 
   test.beforeEach(async ({ page }) => {
+    // A 320×568 phone has a 20 pt status bar and no home indicator.
+    await setSafeAreaInsets(page, { top: 20, bottom: 0 });
     await saveRecords(page, { projects: [buildProject({ title: 'W'.repeat(80) })] });
     await pressButton(page, /^Start session on/);
     await pressButton(page, 'Pause');

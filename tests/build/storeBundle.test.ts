@@ -41,12 +41,10 @@ describe.each(['ios', 'android'])('the %s store bundle', (platform) => {
     path.join(outputDirectory, readJson(path.join(outputDirectory, 'metadata.json')).fileMetadata[platform].bundle);
   const getSourcePaths = () => readJson(`${getBundlePath()}.map`).sources;
 
-  it('takes its own code from the entry point, src/ and modules/ only', () => {
+  it('takes its own code from the entry point and src/ only', () => {
     const ownPaths = getSourcePaths().filter((sourcePath) => /^\/(?!node_modules\/)/.test(sourcePath));
 
-    expect(new Set(ownPaths.map((sourcePath) => sourcePath.split('/')[1]))).toEqual(
-      new Set(['index.ts', 'src', 'modules']),
-    );
+    expect(new Set(ownPaths.map((sourcePath) => sourcePath.split('/')[1]))).toEqual(new Set(['index.ts', 'src']));
   });
 
   it('contains no analytics or crash reporting package', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { useRequiredContext } from '../../src/hooks/useRequiredContext';
@@ -84,6 +85,18 @@ it('leads back to the session from the bar above the tabs', async () => {
   await pressButton(/Session in progress/);
 
   expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
+it('moves the timer into the header while the keyboard is open', async () => {
+  await pressButton('Minimize');
+
+  await useKeyboardState.withImplementation(
+    (selectValue) => selectValue({ isVisible: true, height: 260 }),
+    async () => pressButton(/Session in progress/),
+  );
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  expect(screen.queryByText('Working')).toBeNull();
 });
 
 it('plays haptics on start, pause and Finish', async () => {

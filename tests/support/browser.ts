@@ -1,9 +1,13 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+export async function setSafeAreaInsets(page, insets) {
+  const devToolsSession = await page.context().newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 /** Opens the preview with a phone's safe areas, and waits for the first screen. */
 export async function openApp(page) {
-  const devToolsSession = await page.context().newCDPSession(page);
-  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
+  await setSafeAreaInsets(page, { top: 47, bottom: 24 });
   await page.goto('/');
   await page.waitForFunction(() => globalThis.benchnote !== undefined);
 }

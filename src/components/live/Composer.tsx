@@ -35,7 +35,7 @@ function ComposerTile({ icon, label, tone, hasTypedText, onPress }: ComposerTile
     >
       {tone === 'primary' && <GradientFill />}
       <Icon icon={icon} size={26} color={color} />
-      <Text variant="chip" color={color} maxFontSizeMultiplier={1.2} className="text-center">
+      <Text variant="chip" color={color} maxFontSizeMultiplier={1.1} className="text-center">
         {label}
       </Text>
       {hasTypedText && (

@@ -28,7 +28,7 @@ export function NoteField({ sessionId }: { sessionId: string }) {
       characterLimit={MAX_LENGTH.notes}
       countedText={combinedNotes}
       returnKeyType="send"
-      inputClassName="max-h-28"
+      inputClassName="max-h-24"
       trailing={
         <IconButton
           icon={ArrowUp02Icon}
