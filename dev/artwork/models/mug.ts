@@ -1,5 +1,5 @@
 import { STEEL } from './tools';
-import { clamp, createSpline, getNoise, lerp, multiply } from '../rendering/math';
+import { clampValue, createSpline, getNoise, lerpVectors, multiplyVector } from '../rendering/math';
 import { createCapsule, createCylinder, createEllipsoid, createTube, revolveCurve } from '../rendering/primitives';
 import { type Model, setGloss, type Texture, toRgb } from '../rendering/surface';
 
@@ -21,15 +21,15 @@ const MUG_PROFILE = createSpline([
 ]);
 
 export function createClayTexture(color: string): Texture {
-  return ([x, y, z]) => multiply(toRgb(color), 0.92 + 0.14 * getNoise((x + y) / 40, z / 1.6));
+  return ([x, y, z]) => multiplyVector(toRgb(color), 0.92 + 0.14 * getNoise((x + y) / 40, z / 1.6));
 }
 
 export function createGlazeTexture(glazeColor: string, clayColor: string): Texture {
   return ([x, y, z]) => {
     const speckle = getNoise((x + y * 0.6) * 0.9, z * 0.9) > 0.92 ? 0.62 : 1;
-    if (z < 15 + 11 * getNoise(x / 12, y / 12)) return multiply(toRgb(clayColor), speckle);
-    const rimRatio = clamp((z - 84 + 30 * getNoise(x / 5, y / 5)) / 30);
-    return multiply(lerp(toRgb(glazeColor), toRgb(GLAZE.white), rimRatio * 0.85), speckle);
+    if (z < 15 + 11 * getNoise(x / 12, y / 12)) return multiplyVector(toRgb(clayColor), speckle);
+    const rimRatio = clampValue((z - 84 + 30 * getNoise(x / 5, y / 5)) / 30);
+    return multiplyVector(lerpVectors(toRgb(glazeColor), toRgb(GLAZE.white), rimRatio * 0.85), speckle);
   };
 }
 
@@ -56,10 +56,10 @@ export const WHEEL_HEIGHT = 22;
 
 export function createPotteryWheel(): Model {
   const slipRings: Texture = ([x, y]) =>
-    lerp(
+    lerpVectors(
       toRgb('#B9BEC4'),
       toRgb(CLAY.wet),
-      clamp(getNoise(Math.hypot(x, y) / 3, x / 90) + 0.9 - Math.hypot(x, y) / 100),
+      clampValue(getNoise(Math.hypot(x, y) / 3, x / 90) + 0.9 - Math.hypot(x, y) / 100),
     );
   const splashPan = createSpline([
     [170, 0, 0],

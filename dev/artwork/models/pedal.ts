@@ -1,5 +1,5 @@
 import { BLACK_PLASTIC, STEEL } from './tools';
-import { createRange, createSpline, getCyclicItem, getNoise, multiply, type Vector } from '../rendering/math';
+import { createRange, createSpline, getCyclicItem, getNoise, multiplyVector, type Vector } from '../rendering/math';
 import { createBox, createCapsule, createCylinder, createEllipsoid, createTube } from '../rendering/primitives';
 import { type Model, setGloss, type Texture, toRgb, transformModel } from '../rendering/surface';
 
@@ -99,7 +99,7 @@ export function createDrilledEnclosure(): Model {
   return createEnclosure(([x, y, z]) => {
     const isHole =
       holePositions.some(([holeX, holeY]) => Math.hypot(x - holeX, y - holeY) < 4) || Math.hypot(y, z - 15) < 4.6;
-    return isHole ? '#1D1F24' : multiply(toRgb(STEEL), 0.95 + 0.1 * getNoise((x + z) * 1.5, y / 14));
+    return isHole ? '#1D1F24' : multiplyVector(toRgb(STEEL), 0.95 + 0.1 * getNoise((x + z) * 1.5, y / 14));
   });
 }
 

@@ -1,4 +1,12 @@
-import { createRange, createSpline, getCyclicItem, getRandom, multiply, TAU, type Vector } from '../rendering/math';
+import {
+  createRange,
+  createSpline,
+  getCyclicItem,
+  getRandom,
+  multiplyVector,
+  TAU,
+  type Vector,
+} from '../rendering/math';
 import { createCapsule, createEllipsoid, createTorus, createTube } from '../rendering/primitives';
 import { mapPoints, type Model, setGloss, type Texture, toRgb, transformModel } from '../rendering/surface';
 
@@ -22,7 +30,7 @@ const ROW_HEIGHT = 7.5;
 const getRowColor = (row: number) => getCyclicItem(STRIPE_COLORS, Math.floor(row / ROWS_PER_STRIPE));
 
 function createStitch(row: number, column: number): Model {
-  const color = multiply(toRgb(getRowColor(row)), 0.94 + 0.12 * getRandom(row * 31 + column));
+  const color = multiplyVector(toRgb(getRowColor(row)), 0.94 + 0.12 * getRandom(row * 31 + column));
   const strand = createEllipsoid([0, 0, 0], [2.6, 6.8, 2.6], () => color);
   return [-1, 1].flatMap((side) => transformModel(strand, [side * 2.4, 0, 4], { roll: -10, yaw: side * -20 }));
 }
@@ -60,7 +68,8 @@ export function createScarf(rowCount: number): Model {
 }
 
 export function createYarnBall(color: string, x: number, y: number, radius: number): Model {
-  const pliedYarn: Texture = (_point, u, v) => multiply(toRgb(color), 0.97 + 0.07 * Math.sin((u * 40 + v * 2) * TAU));
+  const pliedYarn: Texture = (_point, u, v) =>
+    multiplyVector(toRgb(color), 0.97 + 0.07 * Math.sin((u * 40 + v * 2) * TAU));
   const windings = createRange(4).flatMap((layer) => {
     const band = createRange(9).flatMap((index) => {
       const offset = (index - 4) * 4.3;

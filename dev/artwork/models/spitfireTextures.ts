@@ -1,4 +1,4 @@
-import { clamp, getNoise, lerp, multiply, type Vector } from '../rendering/math';
+import { clampValue, getNoise, lerpVectors, multiplyVector, type Vector } from '../rendering/math';
 import { type Rgb, type Texture, toRgb } from '../rendering/surface';
 
 /** In build order: each stage includes the paint of the earlier ones. */
@@ -49,7 +49,7 @@ const AIRCRAFT_LETTER: Segment[] = [
 function isOnStroke(segments: Segment[], x: number, y: number): boolean {
   return segments.some(([startX, startY, endX, endY]) => {
     const [deltaX, deltaY] = [endX - startX, endY - startY];
-    const ratio = clamp(((x - startX) * deltaX + (y - startY) * deltaY) / (deltaX ** 2 + deltaY ** 2));
+    const ratio = clampValue(((x - startX) * deltaX + (y - startY) * deltaY) / (deltaX ** 2 + deltaY ** 2));
     return Math.hypot(x - startX - ratio * deltaX, y - startY - ratio * deltaY) < 0.045;
   });
 }
@@ -75,12 +75,12 @@ function getStripeColor(stage: number, position: number): string | null {
 
 function applyPanelLine(color: string, stage: number, lineDistance: number, [x, y, z]: Vector): Rgb {
   const mottling = 0.96 + 0.08 * getNoise(x * 4, (y + z) * 6);
-  const baseColor = multiply(toRgb(color), mottling * (0.64 + 0.36 * clamp(lineDistance / 0.03)));
+  const baseColor = multiplyVector(toRgb(color), mottling * (0.64 + 0.36 * clampValue(lineDistance / 0.03)));
   if (stage < STAGE.preshaded) return baseColor;
-  return lerp(
+  return lerpVectors(
     baseColor,
     toRgb(PAINT.black),
-    clamp(1 - lineDistance / 0.14) * (stage === STAGE.preshaded ? 0.75 : 0.13),
+    clampValue(1 - lineDistance / 0.14) * (stage === STAGE.preshaded ? 0.75 : 0.13),
   );
 }
 
@@ -154,6 +154,6 @@ export function createCanopyTexture(stage: number): Texture {
       z < 0.5 || getMinDistance(x, [-0.05, -0.82]) < 0.035 || (x > 0 && Math.abs(Math.abs(y) - 0.13) < 0.02);
     if (isFrame) return getBaseColor(stage, point);
     const isMasked = stage >= STAGE.primed && stage < STAGE.decals;
-    return isMasked ? PAINT.tape : lerp(toRgb('#1C2B33'), toRgb('#A9D0E6'), clamp((z - 0.52) * 2.4));
+    return isMasked ? PAINT.tape : lerpVectors(toRgb('#1C2B33'), toRgb('#A9D0E6'), clampValue((z - 0.52) * 2.4));
   };
 }

@@ -1,5 +1,5 @@
 import { STEEL } from './tools';
-import { createRange, createSpline, getNoise, getRandom, lerp, TAU } from '../rendering/math';
+import { createRange, createSpline, getNoise, getRandom, lerpVectors, TAU } from '../rendering/math';
 import {
   createBox,
   createCapsule,
@@ -22,7 +22,7 @@ function createWalnutTexture(finish: Finish, seed: number): Texture {
     const across = y + z * 0.8 + seed * 300;
     const figure = getNoise(x / 330 + seed, across / 70);
     const ring = (figure * 9 + across / 26 + 1000) % 1;
-    return lerp(
+    return lerpVectors(
       toRgb(darkColor),
       toRgb(lightColor),
       0.34 * ring + 0.36 * figure + 0.3 * getNoise(x / 45, across / 2.2),

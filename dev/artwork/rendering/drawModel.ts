@@ -1,6 +1,6 @@
 import type { Camera } from './camera';
 import { createShader, getLights, type Shader } from './lighting';
-import { createRange, getLength, lerp, multiply, subtract, type Vector } from './math';
+import { createRange, getLength, lerpVectors, multiplyVector, subtractVectors, type Vector } from './math';
 import type { Model, Rgb, Surface } from './surface';
 import { formatPolygon, getQuads, isFrontFacing, sampleSurface, type Vertex } from './tessellation';
 
@@ -17,8 +17,8 @@ function drawPolygon(pixels: Vector[], color: Rgb): string {
 /** Compares the texture colors along both diagonals of the face with the opposite corners `start` and `end`. */
 function hasTextureEdge({ getColor }: Surface, start: Vertex, end: Vertex): boolean {
   const differences = [
-    subtract(getColor(start.u, start.v), getColor(end.u, end.v)),
-    subtract(getColor(start.u, end.v), getColor(end.u, start.v)),
+    subtractVectors(getColor(start.u, start.v), getColor(end.u, end.v)),
+    subtractVectors(getColor(start.u, end.v), getColor(end.u, start.v)),
   ];
   return differences.some((difference) => getLength(difference) > EDGE_COLOR_DISTANCE);
 }
@@ -60,7 +60,7 @@ function drawFaces(surface: Surface, camera: Camera, shade: Shader): { depth: nu
     const pixels = quad.map(({ pixel }) => pixel);
     if (!pixels.some(isInFrame) || !isFrontFacing(pixels)) return [];
     const [start, , end] = quad;
-    const color = lerp(start.getColor(), end.getColor(), 0.5);
+    const color = lerpVectors(start.getColor(), end.getColor(), 0.5);
     const isOnEdge = hasTextureEdge(surface, start.vertex, end.vertex);
     const markup = isOnEdge
       ? drawSubdividedFace(surface, start.vertex, end.vertex, camera, shade)
@@ -83,7 +83,7 @@ export function drawGroundShadows(model: Model, camera: Camera): string {
   const meshes = model.map((surface) => getQuads(sampleSurface(surface, SHADOW_FACE_SIZE_PX * camera.mmPerPixel)));
   const shadows = getLights(camera).map(({ direction, isKey }) => {
     const projectVertex = ({ point }: Vertex) =>
-      camera.projectPoint(subtract(point, multiply(direction, point[2] / direction[2])));
+      camera.projectPoint(subtractVectors(point, multiplyVector(direction, point[2] / direction[2])));
     // One path per surface: a single path with all edges takes minutes to rasterize.
     const paths = meshes.map((quads) => {
       const polygons = quads.map((quad) => quad.map(projectVertex)).filter(isFrontFacing);

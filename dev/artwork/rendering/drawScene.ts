@@ -1,6 +1,6 @@
 import { type Camera, createCamera, type View } from './camera';
 import { drawGroundShadows, drawModel } from './drawModel';
-import { multiply, type Vector } from './math';
+import { multiplyVector, type Vector } from './math';
 import type { Model } from './surface';
 
 export interface Scene {
@@ -22,7 +22,7 @@ function drawGround(markup: string, camera: Camera): string {
   const size = Math.max(...corners.flatMap(([x, y]) => [x - left, top - y]));
   const step = size / GROUND_SIZE_PX;
   const getColumn = (offset: Vector) => {
-    const [x, y, depth] = multiply(camera.toHomogeneous(offset), 1 / size);
+    const [x, y, depth] = multiplyVector(camera.toHomogeneous(offset), 1 / size);
     return [x, y, 0, depth];
   };
   const [cameraX, cameraY, cameraZ] = camera.position;

@@ -1,5 +1,15 @@
 import { type Camera, getDirection } from './camera';
-import { add, clamp, createRange, cross, dot, multiply, normalize, subtract, type Vector } from './math';
+import {
+  addVectors,
+  clampValue,
+  createRange,
+  getCrossProduct,
+  getDotProduct,
+  multiplyVector,
+  normalizeVector,
+  subtractVectors,
+  type Vector,
+} from './math';
 import type { Model, Rgb, Surface } from './surface';
 import { sampleSurface } from './tessellation';
 
@@ -34,15 +44,15 @@ export function getLights({ view }: Camera): Light[] {
 
 /** Builds a shadow map and returns a function that gives the light's visibility at a point, in [0, 1]. */
 function createShadowMap(points: Vector[], { direction }: Light, texelSize: number) {
-  const columnAxis = multiply(normalize(cross(direction, [0.3, 0.2, 1])), 1 / texelSize);
-  const rowAxis = cross(direction, columnAxis);
+  const columnAxis = multiplyVector(normalizeVector(getCrossProduct(direction, [0.3, 0.2, 1])), 1 / texelSize);
+  const rowAxis = getCrossProduct(direction, columnAxis);
   const heights = new Float32Array(SHADOW_MAP_SIZE ** 2).fill(-Infinity);
   const getIndex = (column: number, row: number) =>
     (row + SHADOW_MAP_SIZE / 2) * SHADOW_MAP_SIZE + column + SHADOW_MAP_SIZE / 2;
 
   for (const point of points) {
-    const index = getIndex(Math.round(dot(point, columnAxis)), Math.round(dot(point, rowAxis)));
-    heights[index] = Math.max(heights[index] ?? -Infinity, dot(point, direction));
+    const index = getIndex(Math.round(getDotProduct(point, columnAxis)), Math.round(getDotProduct(point, rowAxis)));
+    heights[index] = Math.max(heights[index] ?? -Infinity, getDotProduct(point, direction));
   }
 
   const sampleTexel = (index: number, height: number) => Number(height >= (heights[index] ?? -Infinity));
@@ -50,9 +60,9 @@ function createShadowMap(points: Vector[], { direction }: Light, texelSize: numb
     sampleTexel(index, height) * (1 - ratio) + sampleTexel(index + 1, height) * ratio;
 
   return (point: Vector): number => {
-    const column = dot(point, columnAxis);
-    const row = dot(point, rowAxis);
-    const height = dot(point, direction) + texelSize;
+    const column = getDotProduct(point, columnAxis);
+    const row = getDotProduct(point, rowAxis);
+    const height = getDotProduct(point, direction) + texelSize;
     const index = getIndex(Math.floor(column), Math.floor(row));
     const columnRatio = column - Math.floor(column);
     const rowRatio = row - Math.floor(row);
@@ -65,11 +75,14 @@ function createShadowMap(points: Vector[], { direction }: Light, texelSize: numb
 
 function getNormal({ getPoint }: Surface, u: number, v: number): Vector {
   // Tangents vanish at poles, so sample just inside the parameter range.
-  const innerU = clamp(u, 0.001, 0.998);
-  const innerV = clamp(v, 0.001, 0.998);
+  const innerU = clampValue(u, 0.001, 0.998);
+  const innerV = clampValue(v, 0.001, 0.998);
   const point = getPoint(innerU, innerV);
-  return normalize(
-    cross(subtract(getPoint(innerU + 0.001, innerV), point), subtract(getPoint(innerU, innerV + 0.001), point)),
+  return normalizeVector(
+    getCrossProduct(
+      subtractVectors(getPoint(innerU + 0.001, innerV), point),
+      subtractVectors(getPoint(innerU, innerV + 0.001), point),
+    ),
   );
 }
 
@@ -83,24 +96,24 @@ export function createShader(model: Model, camera: Camera): Shader {
       .flat()
       .map(({ point }) => point),
   );
-  const viewDirection = normalize(subtract(camera.position, camera.view.target));
+  const viewDirection = normalizeVector(subtractVectors(camera.position, camera.view.target));
   const lights = getLights(camera).map((light) => ({
     ...light,
-    halfVector: normalize(add(light.direction, viewDirection)),
+    halfVector: normalizeVector(addVectors(light.direction, viewDirection)),
     getVisibility: createShadowMap(points, light, texelSize),
   }));
 
   return (surface, u, v) => {
     const normal = getNormal(surface, u, v);
-    const biasedPoint = add(surface.getPoint(u, v), multiply(normal, texelSize * 1.4));
+    const biasedPoint = addVectors(surface.getPoint(u, v), multiplyVector(normal, texelSize * 1.4));
     let diffuse = 0.17;
     let specular = 0;
     for (const light of lights) {
-      const incidence = dot(normal, light.direction);
+      const incidence = getDotProduct(normal, light.direction);
       if (incidence <= 0) continue;
       const intensity = light.intensity * light.getVisibility(biasedPoint);
       diffuse += intensity * incidence;
-      specular += intensity * clamp(dot(normal, light.halfVector)) ** (14 + 50 * surface.gloss);
+      specular += intensity * clampValue(getDotProduct(normal, light.halfVector)) ** (14 + 50 * surface.gloss);
     }
     const highlight = 420 * specular * surface.gloss;
     const [red, green, blue] = surface.getColor(u, v);

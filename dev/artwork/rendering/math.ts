@@ -3,19 +3,20 @@ export type Vector = readonly [number, number, number];
 
 export const TAU = 2 * Math.PI;
 
-export const add = (a: Vector, b: Vector): Vector => [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
-export const subtract = (a: Vector, b: Vector): Vector => [a[0] - b[0], a[1] - b[1], a[2] - b[2]];
-export const multiply = (a: Vector, factor: number): Vector => [a[0] * factor, a[1] * factor, a[2] * factor];
-export const dot = (a: Vector, b: Vector): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-export const cross = (a: Vector, b: Vector): Vector => [
+export const addVectors = (a: Vector, b: Vector): Vector => [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
+export const subtractVectors = (a: Vector, b: Vector): Vector => [a[0] - b[0], a[1] - b[1], a[2] - b[2]];
+export const multiplyVector = (a: Vector, factor: number): Vector => [a[0] * factor, a[1] * factor, a[2] * factor];
+export const getDotProduct = (a: Vector, b: Vector): number => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
+export const getCrossProduct = (a: Vector, b: Vector): Vector => [
   a[1] * b[2] - a[2] * b[1],
   a[2] * b[0] - a[0] * b[2],
   a[0] * b[1] - a[1] * b[0],
 ];
-export const getLength = (a: Vector): number => Math.sqrt(dot(a, a));
-export const normalize = (a: Vector): Vector => multiply(a, 1 / (getLength(a) || 1));
-export const lerp = (a: Vector, b: Vector, ratio: number): Vector => add(a, multiply(subtract(b, a), ratio));
-export const clamp = (value: number, min = 0, max = 1): number => Math.min(max, Math.max(min, value));
+export const getLength = (a: Vector): number => Math.sqrt(getDotProduct(a, a));
+export const normalizeVector = (a: Vector): Vector => multiplyVector(a, 1 / (getLength(a) || 1));
+export const lerpVectors = (a: Vector, b: Vector, ratio: number): Vector =>
+  addVectors(a, multiplyVector(subtractVectors(b, a), ratio));
+export const clampValue = (value: number, min = 0, max = 1): number => Math.min(max, Math.max(min, value));
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 export const createRange = (length: number): number[] => Array.from({ length }, (_, index) => index);
 
@@ -50,14 +51,14 @@ export type Curve = (t: number) => Vector;
 
 /** Returns a Catmull-Rom spline through `points`, which are evenly spaced in t. */
 export function createSpline(points: Vector[]): Curve {
-  const getControlPoint = (index: number) => getCyclicItem(points, clamp(index, 0, points.length - 1));
+  const getControlPoint = (index: number) => getCyclicItem(points, clampValue(index, 0, points.length - 1));
   return (t) => {
-    const position = clamp(t) * (points.length - 1);
+    const position = clampValue(t) * (points.length - 1);
     const index = Math.floor(position);
     const s = position - index;
     const weights = [-s * (1 - s) ** 2, 2 + s * s * (3 * s - 5), s * (1 + s * (4 - 3 * s)), s * s * (s - 1)];
     return weights.reduce<Vector>(
-      (sum, weight, offset) => add(sum, multiply(getControlPoint(index + offset - 1), weight / 2)),
+      (sum, weight, offset) => addVectors(sum, multiplyVector(getControlPoint(index + offset - 1), weight / 2)),
       [0, 0, 0],
     );
   };

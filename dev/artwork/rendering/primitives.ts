@@ -1,13 +1,13 @@
 import {
-  add,
-  clamp,
-  cross,
+  addVectors,
+  clampValue,
+  getCrossProduct,
   type Curve,
   getCyclicItem,
-  lerp,
-  multiply,
-  normalize,
-  subtract,
+  lerpVectors,
+  multiplyVector,
+  normalizeVector,
+  subtractVectors,
   TAU,
   type Vector,
 } from './math';
@@ -26,7 +26,7 @@ export function revolvePolyline(profile: [number, number][], texture: Texture): 
   const points = profile.map<Vector>(([radius, z]) => [radius, 0, z]);
   return points
     .slice(1)
-    .flatMap((end, index) => revolveCurve((t) => lerp(getCyclicItem(points, index), end, t), texture));
+    .flatMap((end, index) => revolveCurve((t) => lerpVectors(getCyclicItem(points, index), end, t), texture));
 }
 
 export function createCylinder(radius: number, bottomZ: number, topZ: number, texture: Texture): Model {
@@ -46,7 +46,7 @@ export function createCylinder(radius: number, bottomZ: number, topZ: number, te
 export function createEllipsoid(center: Vector, [radiusX, radiusY, radiusZ]: Vector, texture: Texture): Model {
   return createSurface((u, v) => {
     const ringScale = Math.sin(v * Math.PI);
-    return add(center, [
+    return addVectors(center, [
       radiusX * ringScale * Math.cos(u * TAU),
       radiusY * ringScale * Math.sin(u * TAU),
       -radiusZ * Math.cos(v * Math.PI),
@@ -71,7 +71,7 @@ export function createBox(base: Vector, [sizeX, sizeY, sizeZ]: Vector, texture: 
     (u, v) => [1, u, v],
     (u, v) => [0, v, u],
   ];
-  const scalePoint = ([x, y, z]: Vector) => add(base, [(x - 0.5) * sizeX, (y - 0.5) * sizeY, z * sizeZ]);
+  const scalePoint = ([x, y, z]: Vector) => addVectors(base, [(x - 0.5) * sizeX, (y - 0.5) * sizeY, z * sizeZ]);
   return faces.flatMap((getFacePoint) => createSurface((u, v) => scalePoint(getFacePoint(u, v)), texture));
 }
 
@@ -80,14 +80,17 @@ const TUBE_REFERENCE_AXIS: Vector = [0.21, 0.57, 0.79];
 
 export function createTube(path: Curve, radius: number, texture: Texture): Model {
   return createSurface((u, v) => {
-    const tangent = normalize(subtract(path(clamp(v + 0.001)), path(clamp(v - 0.001))));
-    const normal = normalize(cross(tangent, TUBE_REFERENCE_AXIS));
-    const offset = add(multiply(normal, Math.cos(u * TAU)), multiply(cross(tangent, normal), Math.sin(u * TAU)));
-    return add(path(v), multiply(offset, radius));
+    const tangent = normalizeVector(subtractVectors(path(clampValue(v + 0.001)), path(clampValue(v - 0.001))));
+    const normal = normalizeVector(getCrossProduct(tangent, TUBE_REFERENCE_AXIS));
+    const offset = addVectors(
+      multiplyVector(normal, Math.cos(u * TAU)),
+      multiplyVector(getCrossProduct(tangent, normal), Math.sin(u * TAU)),
+    );
+    return addVectors(path(v), multiplyVector(offset, radius));
   }, texture);
 }
 
 export function createCapsule(start: Vector, end: Vector, radius: number, texture: Texture): Model {
   const caps = [start, end].flatMap((center) => createEllipsoid(center, [radius, radius, radius], texture));
-  return [...createTube((t) => lerp(start, end, t), radius, texture), ...caps];
+  return [...createTube((t) => lerpVectors(start, end, t), radius, texture), ...caps];
 }

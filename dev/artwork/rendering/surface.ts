@@ -1,4 +1,4 @@
-import { add, multiply, toRadians, type Vector } from './math';
+import { addVectors, multiplyVector, toRadians, type Vector } from './math';
 
 /** Red, green and blue in [0, 255]. */
 export type Rgb = Vector;
@@ -66,6 +66,6 @@ export function transformModel(model: Model, translation: Vector, options: Trans
     const pitchedX = x * cosPitch - rolledZ * sinPitch;
     const pitchedZ = x * sinPitch + rolledZ * cosPitch;
     const rotatedPoint: Vector = [pitchedX * cosYaw - rolledY * sinYaw, pitchedX * sinYaw + rolledY * cosYaw, pitchedZ];
-    return add(translation, multiply(rotatedPoint, options.scale ?? 1));
+    return addVectors(translation, multiplyVector(rotatedPoint, options.scale ?? 1));
   });
 }

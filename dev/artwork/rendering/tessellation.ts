@@ -1,4 +1,4 @@
-import { createRange, getCyclicItem, getLength, subtract, type Curve, type Vector } from './math';
+import { createRange, getCyclicItem, getLength, subtractVectors, type Curve, type Vector } from './math';
 import type { Surface } from './surface';
 
 export interface Vertex {
@@ -14,7 +14,9 @@ const MIN_SEGMENT_COUNT = 4;
 
 function getCurveLength(curve: Curve): number {
   return createRange(LENGTH_SAMPLE_COUNT)
-    .map((index) => getLength(subtract(curve((index + 1) / LENGTH_SAMPLE_COUNT), curve(index / LENGTH_SAMPLE_COUNT))))
+    .map((index) =>
+      getLength(subtractVectors(curve((index + 1) / LENGTH_SAMPLE_COUNT), curve(index / LENGTH_SAMPLE_COUNT))),
+    )
     .reduce((sum, length) => sum + length);
 }
 

@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { classifyTranscript } from './classifyTranscript';
 import { readCases } from '../../../tests/voice-cases/readCases';
 
-const classify = (transcript: string) => classifyTranscript(transcript, []);
+const classifyText = (transcript: string) => classifyTranscript(transcript, []);
 
 it('sorts speech without punctuation into four lists', () => {
   const transcript = 'sanded the top applied two coats of danish oil the left leg is wobbly next time attach the shelf';
 
-  expect(classify(transcript)).toEqual({
+  expect(classifyText(transcript)).toEqual({
     work: ['Sanded the top', 'Applied two coats of danish oil'],
     materials: [{ name: 'Danish oil', quantity: 2, unit: 'coat' }],
     issues: ['The left leg is wobbly'],
@@ -17,7 +17,7 @@ it('sorts speech without punctuation into four lists', () => {
 });
 
 it.each(['', ' \n ', '...', 'Um, okay, so, uh.'])('returns empty lists for %j', (transcript) => {
-  expect(classify(transcript)).toEqual({ work: [], materials: [], issues: [], nextSteps: [] });
+  expect(classifyText(transcript)).toEqual({ work: [], materials: [], issues: [], nextSteps: [] });
 });
 
 describe('work', () => {
@@ -35,13 +35,13 @@ describe('work', () => {
     'Toned the canvas with burnt sienna',
     'Saturday morning in the garage',
   ])('includes %j', (transcript) => {
-    expect(classify(transcript).work).toEqual([transcript]);
+    expect(classifyText(transcript).work).toEqual([transcript]);
   });
 
   it.each(['Heute habe ich den Tisch geschliffen, morgen will ich die Beine streichen.', '天板を磨いた'])(
     'includes all of %j, which is not English',
     (transcript) => {
-      expect(classify(transcript)).toEqual({ work: [transcript], materials: [], issues: [], nextSteps: [] });
+      expect(classifyText(transcript)).toEqual({ work: [transcript], materials: [], issues: [], nextSteps: [] });
     },
   );
 });
@@ -59,17 +59,17 @@ describe('issues', () => {
     'The only issue is the hinge placement',
     'I should have primed it',
   ])('includes %j', (transcript) => {
-    expect(classify(transcript).issues).toEqual([transcript]);
+    expect(classifyText(transcript).issues).toEqual([transcript]);
   });
 
   it('includes a statement that contrasts with the work before it', () => {
-    expect(classify('Hung the door but the latch is on the hinge side.').issues).toEqual([
+    expect(classifyText('Hung the door but the latch is on the hinge side.').issues).toEqual([
       'The latch is on the hinge side',
     ]);
   });
 
   it('keeps a problem apart from its repair', () => {
-    expect(classify('the veneer lifted so i reglued it')).toMatchObject({
+    expect(classifyText('the veneer lifted so i reglued it')).toMatchObject({
       issues: ['The veneer lifted'],
       work: ['I reglued it'],
     });
@@ -87,11 +87,11 @@ describe('next steps', () => {
     "Haven't got to the lining yet",
     'To do: sand, prime, paint',
   ])('includes %j', (transcript) => {
-    expect(classify(transcript).nextSteps).toEqual([transcript]);
+    expect(classifyText(transcript).nextSteps).toEqual([transcript]);
   });
 
   it('keeps the spoken order', () => {
-    expect(classify('sand the lid then fit the hinges').nextSteps).toEqual(['Sand the lid', 'Fit the hinges']);
+    expect(classifyText('sand the lid then fit the hinges').nextSteps).toEqual(['Sand the lid', 'Fit the hinges']);
   });
 });
 
@@ -102,11 +102,11 @@ describe('display text', () => {
     ['Right sleeve is done.', 'Right sleeve is done'],
     ['it’s glued with pva', 'It’s glued with PVA'],
   ])('formats %j as %j', (transcript, expected) => {
-    expect(classify(transcript).work).toEqual([expected]);
+    expect(classifyText(transcript).work).toEqual([expected]);
   });
 
   it('starts an item at each line of typed text', () => {
-    expect(classify('- front panel\n- back panel').work).toEqual(['Front panel', 'Back panel']);
+    expect(classifyText('- front panel\n- back panel').work).toEqual(['Front panel', 'Back panel']);
   });
 });
 
@@ -125,7 +125,7 @@ describe('word preservation', () => {
       .match(/[\p{L}\p{N}]+/gu) ?? [];
 
   function findLostWords(transcript: string): string[] {
-    const { work, issues, nextSteps } = classify(transcript);
+    const { work, issues, nextSteps } = classifyText(transcript);
     const remainingWords: string[] = getWords([...work, ...issues, ...nextSteps].join(' '));
     return getWords(transcript.toLowerCase().replace(FILLER_PHRASES, '')).filter((word) => {
       const index = remainingWords.indexOf(word);
