@@ -36,6 +36,12 @@ export interface Journal {
   getNextSteps(projectId: string): readonly NextStep[];
 }
 
+export function isRecordVisible(journal: Journal, name: CollectionName, id: string): boolean {
+  if (name === 'projects') return journal.getProject(id) !== undefined;
+  if (name === 'sessions') return journal.getSession(id) !== undefined;
+  return journal.getRecord(name, id)?.deletedAt === null;
+}
+
 export interface JournalIndex {
   journal: Journal;
   putRecords(recordSet: RecordSet): void;

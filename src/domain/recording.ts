@@ -7,7 +7,7 @@ import { createIssue, createMaterialUse, createNextStep } from './recordFactorie
 import type { RecordSet, Session } from './records';
 import { collapseWhitespace } from './text';
 import { DAY_MS } from './time';
-import { getElapsedSec, startTimer, type Timer } from './timer';
+import { getElapsedSec, isTimerRunning, startTimer, type Timer } from './timer';
 
 /** The state of a session in progress that stays on this device until Finish. */
 export interface Recording {
@@ -36,6 +36,10 @@ export function createRecording(sessionId: string, nowMs: number): Recording {
     nextStepText: '',
     completedStep: null,
   };
+}
+
+export function findRunningSessionId(recordings: readonly Recording[]): string | undefined {
+  return recordings.find(({ timer }) => isTimerRunning(timer))?.sessionId;
 }
 
 /** True if a draft recorded on another device has had no update for 24 hours, so this device may save it. */

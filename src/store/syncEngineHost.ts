@@ -1,17 +1,13 @@
 import type { CoreStores } from './coreStores';
 import type { RecordingStore } from './recordingStore';
 import { createReplacedNotesStore } from './replacedNotesStore';
-import type { Recording } from '../domain/recording';
-import { isTimerRunning } from '../domain/timer';
+import { findRunningSessionId } from '../domain/recording';
 import { createSessionVersions, type StoredSessionVersions } from '../lib/sync/sessionVersions';
 import { EMPTY_CHECKPOINT, type LocalJournal } from '../lib/sync/syncContext';
 import { startSyncEngine, type SyncEngine } from '../lib/sync/syncEngine';
 import type { EngineStatus } from '../lib/sync/syncStatus';
 import type { RemoteJournal } from '../services/RemoteJournal';
 import type { Unsubscribe } from '../services/System';
-
-const findRunningSessionId = ({ recordings }: { recordings: Recording[] }) =>
-  recordings.find(({ timer }) => isTimerRunning(timer))?.sessionId;
 
 export type SyncEngineHost = ReturnType<typeof createSyncEngineHost>;
 
@@ -29,7 +25,7 @@ export function createSyncEngineHost(stores: CoreStores, recordingStore: Recordi
     applyChanges: journalStore.applyChanges,
     onChange: (listener) => journalStore.state.subscribe(({ lastChanges }) => listener(lastChanges)),
     flushWrites: storageStore.flushWrites,
-    getRunningSessionId: () => findRunningSessionId(recordingStore.state.getState()),
+    getRunningSessionId: () => findRunningSessionId(recordingStore.getRecordings()),
     addReplacedNotes: replacedNotes.addLines,
     schedulePhotoRemoval: photoFileStore.scheduleRemoval,
     notifyFilesChanged: photoFileStore.notifyFilesChanged,
@@ -52,7 +48,8 @@ export function createSyncEngineHost(stores: CoreStores, recordingStore: Recordi
     );
     // Pausing the timer releases the draft's deferred duration.
     const unsubscribe = recordingStore.state.subscribe((state, previousState) => {
-      if (findRunningSessionId(state) !== findRunningSessionId(previousState)) engine.pushChanges();
+      if (findRunningSessionId(state.recordings) !== findRunningSessionId(previousState.recordings))
+        engine.pushChanges();
     });
     stopSignal.addEventListener('abort', unsubscribe);
     return engine;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { ElapsedTime } from './ElapsedTime';
 import { TimerToggleButton } from './TimerToggleButton';
-import { isTimerRunning } from '../../domain/timer';
+import { findRunningSessionId } from '../../domain/recording';
 import { useJournalValue } from '../../hooks/useJournal';
 import { useIsTimerRunning } from '../../hooks/useRecording';
 import { useStores } from '../../hooks/useStores';
@@ -45,7 +45,7 @@ export function RecordingBar({ sessionId }: { sessionId: string }) {
 export function RunningTimerBar() {
   const sessionId = useStore(
     useStores().recordingStore.state,
-    ({ recordings }) => (recordings.find(({ timer }) => isTimerRunning(timer)) ?? recordings.at(-1))?.sessionId,
+    ({ recordings }) => findRunningSessionId(recordings) ?? recordings.at(-1)?.sessionId,
   );
   return sessionId === undefined ? null : (
     <View className="px-2 pb-2 pt-1">

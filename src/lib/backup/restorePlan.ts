@@ -1,7 +1,7 @@
 import { mapCollections, type BackupRecords, type RecordCounts } from './backupFormat';
 import type { Backup, BackupPhotoFile } from './readBackup';
 import { sumCounts } from './recordCounts';
-import type { Journal } from '../../domain/journal';
+import { isRecordVisible, type Journal } from '../../domain/journal';
 import { mergeRecord } from '../../domain/mergeRecord';
 import { COLLECTION_NAMES, type CollectionName, type RecordSet, type SharedRecord } from '../../domain/records';
 import { SECOND_MS } from '../../domain/time';
@@ -30,15 +30,9 @@ export interface RestorePlan {
   };
 }
 
-function isVisible(journal: Journal, name: CollectionName, id: string): boolean {
-  if (name === 'projects') return journal.getProject(id) !== undefined;
-  if (name === 'sessions') return journal.getSession(id) !== undefined;
-  return journal.getRecord(name, id)?.deletedAt === null;
-}
-
 function isParentHidden(journal: Journal, record: BackupRecord): boolean {
-  if ('projectId' in record) return !isVisible(journal, 'projects', record.projectId);
-  return 'sessionId' in record && !isVisible(journal, 'sessions', record.sessionId);
+  if ('projectId' in record) return !isRecordVisible(journal, 'projects', record.projectId);
+  return 'sessionId' in record && !isRecordVisible(journal, 'sessions', record.sessionId);
 }
 
 function getOutcome({ journal, isRecording }: RestoreTarget, name: CollectionName, record: BackupRecord): Outcome {
@@ -47,7 +41,7 @@ function getOutcome({ journal, isRecording }: RestoreTarget, name: CollectionNam
   const localRecord = journal.getRecord(name, record.id);
   if (localRecord === undefined) return 'added';
   const isLocalKept = mergeRecord(name, localRecord, record, 'backup') === localRecord;
-  if (isVisible(journal, name, record.id)) return isLocalKept ? 'unchanged' : 'updated';
+  if (isRecordVisible(journal, name, record.id)) return isLocalKept ? 'unchanged' : 'updated';
   return isLocalKept ? 'deleted' : 'added';
 }
 
@@ -76,7 +70,8 @@ async function groupPhotoFiles(target: RestoreTarget, backup: Backup, signal: Ab
     const outcome = getOutcome(target, 'photos', photo);
     // The file of a deleted photo is extracted even if it still exists, because its removal may fall due meanwhile.
     if (outcome === 'added' || outcome === 'deleted') groups[outcome].push(file);
-    else if (isVisible(target.journal, 'photos', photo.id) && !target.hasPhotoFile(photo.id)) groups.missing.push(file);
+    else if (isRecordVisible(target.journal, 'photos', photo.id) && !target.hasPhotoFile(photo.id))
+      groups.missing.push(file);
   }
 
   await mapInBatches(backup.records.photos, signal, addPhotoFile, FILE_BATCH_SIZE);

@@ -1,13 +1,7 @@
 import { createRecordSet, scanJournal, writeByShard, type RecordEntry } from './batching';
 import type { SyncContext } from './syncContext';
-import type { Journal } from '../../domain/journal';
+import { isRecordVisible } from '../../domain/journal';
 import { mapRecords } from '../../domain/records';
-
-function isVisible(journal: Journal, { name, record }: RecordEntry): boolean {
-  if (name === 'projects') return journal.getProject(record.id) !== undefined;
-  if (name === 'sessions') return journal.getSession(record.id) !== undefined;
-  return record.deletedAt === null;
-}
 
 /** Flags for upload the visible records whose id is not in `serverIds`. Absence from the server never deletes. */
 export async function flagMissingRecords(
@@ -18,7 +12,8 @@ export async function flagMissingRecords(
   const missingEntries: RecordEntry[] = [];
   await scanJournal(journal, (entry) => {
     const { id, uploadState } = entry.record;
-    if (uploadState === 'synced' && !serverIds.has(id) && isVisible(journal, entry)) missingEntries.push(entry);
+    if (uploadState === 'synced' && !serverIds.has(id) && isRecordVisible(journal, entry.name, id))
+      missingEntries.push(entry);
   });
 
   await writeByShard(missingEntries, (entries) => {
