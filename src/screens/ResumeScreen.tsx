@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import { ProjectAccessBanner } from '../components/projects/ProjectAccessBanner';
 import { LastSessionSection } from '../components/resume/LastSessionSection';
@@ -11,6 +11,7 @@ import { RemoteDraftList } from '../components/resume/RemoteDraftList';
 import { ResumeFooter } from '../components/resume/ResumeFooter';
 import { ResumeLayout } from '../components/resume/ResumeLayout';
 import { Screen } from '../components/ui/Screen';
+import type { Journal } from '../domain/journal';
 import type { Project } from '../domain/records';
 import { buildResume } from '../domain/resume';
 import { useScreenJournal } from '../hooks/useJournal';
@@ -18,8 +19,7 @@ import { useProjectAccess } from '../hooks/useProjectAccess';
 import { useScreenProject } from '../hooks/useScreenRecord';
 import type { ScreenProps } from '../navigation/routes';
 
-function ResumeContent({ project }: { project: Project }) {
-  const journal = useScreenJournal();
+const ResumeContent = memo(function ResumeContent({ journal, project }: { journal: Journal; project: Project }) {
   const access = useProjectAccess(project);
   const resume = useMemo(() => buildResume(journal, project), [journal, project]);
   const hasSessions = resume.sessionCount > 0;
@@ -47,9 +47,10 @@ function ResumeContent({ project }: { project: Project }) {
       </ResumeLayout>
     </Screen>
   );
-}
+});
 
 export function ResumeScreen({ route }: ScreenProps<'Resume'>) {
   const project = useScreenProject(route.params.projectId);
-  return project && <ResumeContent key={project.id} project={project} />;
+  const journal = useDeferredValue(useScreenJournal());
+  return project && <ResumeContent key={project.id} journal={journal} project={project} />;
 }

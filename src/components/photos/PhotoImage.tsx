@@ -1,5 +1,6 @@
 import SmartPhone01Icon from '@hugeicons/core-free-icons/SmartPhone01Icon';
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ANIMATION_DURATION_MS } from '../../constants/layout';
@@ -32,7 +33,11 @@ function MissingPhoto({ message }: { message?: string }) {
 }
 
 /** Covers its parent with a photo decoded at display size, or with a placeholder if this device lacks the file. */
-export function PhotoImage({ photo, frameAspectRatio = 1, hasPlaceholderText }: PhotoImageProps) {
+export const PhotoImage = memo(function PhotoImage({
+  photo,
+  frameAspectRatio = 1,
+  hasPlaceholderText,
+}: PhotoImageProps) {
   const uri = usePhotoUri(photo.id);
   if (uri === null) return <MissingPhoto message={hasPlaceholderText ? MISSING_PHOTO_MESSAGE : undefined} />;
 
@@ -51,4 +56,4 @@ export function PhotoImage({ photo, frameAspectRatio = 1, hasPlaceholderText }: 
       />
     </View>
   );
-}
+});

@@ -14,6 +14,10 @@ const PANEL_OVERLAP = 28;
 const MIN_HEADER_HEIGHT = 180;
 const HEADER_HEIGHT_RATIO = 0.255;
 
+function LightStatusBar() {
+  return useIsFocused() && <StatusBar style="light" />;
+}
+
 interface ResumeLayoutProps {
   project: Project;
   headerPhotos: readonly Photo[];
@@ -23,7 +27,6 @@ interface ResumeLayoutProps {
 /** A photo header under a rounded panel, with a title bar that turns solid once the header has scrolled away. */
 export function ResumeLayout({ project, headerPhotos, children }: ResumeLayoutProps) {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const getPhotoUri = usePhotoUriLookup();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const headerHeight = Math.max(MIN_HEADER_HEIGHT, Math.round(useWindowDimensions().height * HEADER_HEIGHT_RATIO));
@@ -35,7 +38,7 @@ export function ResumeLayout({ project, headerPhotos, children }: ResumeLayoutPr
 
   return (
     <>
-      {isFocused && localPhotos.length > 0 && !isCollapsed && <StatusBar style="light" />}
+      {localPhotos.length > 0 && !isCollapsed && <LightStatusBar />}
       <ResumeTitleBar project={project} isSolid={isCollapsed} />
       <ScreenScrollView
         contentClassName=""

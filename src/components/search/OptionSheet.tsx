@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { CardCell } from './CardCell';
 import { SearchField } from './SearchField';
@@ -29,7 +29,6 @@ interface SearchableListProps<Value> {
 
 function SearchableList<Value>({ options, renderOption }: SearchableListProps<Value>) {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const allItems = useMemo(
     () =>
       options.map((option) => ({
@@ -40,7 +39,7 @@ function SearchableList<Value>({ options, renderOption }: SearchableListProps<Va
       })),
     [options],
   );
-  const items = useMemo(() => filterByTerms(allItems, parseQuery(deferredQuery)), [allItems, deferredQuery]);
+  const items = useMemo(() => filterByTerms(allItems, parseQuery(query)), [allItems, query]);
 
   return (
     <>

@@ -74,6 +74,7 @@ export function TimelineList({ projectId, timeline }: { projectId: string; timel
       ref={listRef}
       data={timeline.items}
       stickyType="month"
+      batchSize={1}
       renderItem={renderItem}
       ListHeaderComponent={<TimelineSummary timeline={timeline} onSelectSession={scrollToSession} />}
     />

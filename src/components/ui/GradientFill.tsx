@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PRIMARY_GRADIENT } from '../../constants/colors';
 
 /** Fills its parent with the primary gradient. The parent clips it with `overflow-hidden`. */
-export function GradientFill() {
+export const GradientFill = memo(function GradientFill() {
   return (
     <LinearGradient
       {...PRIMARY_GRADIENT}
@@ -13,4 +14,4 @@ export function GradientFill() {
       style={StyleSheet.absoluteFill}
     />
   );
-}
+});

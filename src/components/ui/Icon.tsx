@@ -1,4 +1,5 @@
 import { HugeiconsIcon, type IconSvgElement } from '@hugeicons/react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
@@ -13,11 +14,11 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({ icon, size = 24, color = 'foreground', strokeWidth }: IconProps) {
+export const Icon = memo(function Icon({ icon, size = 24, color = 'foreground', strokeWidth }: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <HugeiconsIcon icon={icon} size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

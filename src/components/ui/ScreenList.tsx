@@ -3,6 +3,9 @@ import { useContext, useMemo, type Ref } from 'react';
 
 import { GUTTER } from '../../constants/layout';
 import { ScreenLayoutContext } from '../../context/ScreenLayoutContext';
+import { useBatchedItems } from '../../hooks/useBatchedItems';
+
+const DRAW_DISTANCE = 250;
 
 interface ListItem {
   key: string;
@@ -15,23 +18,33 @@ interface ScreenListProps<Item extends ListItem> extends FlashListProps<Item> {
   data: readonly Item[];
   /** Items of this type stay at the top while their section scrolls. */
   stickyType?: Item['type'];
+  /** The number of cells that mount within one frame. */
+  batchSize?: number;
 }
 
 const getItemKey = (item: ListItem) => item.key;
 const getItemType = (item: ListItem) => item.type;
 
 /** The virtualized content of a `Screen`. Items supply their own horizontal gutter. */
-export function ScreenList<Item extends ListItem>({ data, stickyType, ...props }: ScreenListProps<Item>) {
+export function ScreenList<Item extends ListItem>({
+  data,
+  stickyType,
+  batchSize = 2,
+  ...props
+}: ScreenListProps<Item>) {
   const { bottomInset } = useContext(ScreenLayoutContext);
+  // FlashList mounts and measures all visible cells in one task, which would take several frames.
+  const items = useBatchedItems(data, batchSize);
   const stickyHeaderIndices = useMemo(
     () =>
-      stickyType === undefined ? undefined : data.flatMap((item, index) => (item.type === stickyType ? [index] : [])),
-    [data, stickyType],
+      stickyType === undefined ? undefined : items.flatMap((item, index) => (item.type === stickyType ? [index] : [])),
+    [items, stickyType],
   );
 
   return (
     <FlashList
-      data={data}
+      data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       stickyHeaderIndices={stickyHeaderIndices}

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Backdrop } from './Backdrop';
 import { useConfirmDiscard } from './ConfirmDialog';
+import { DeferredMount } from './DeferredMount';
 import { Text } from './Text';
 import { GUTTER } from '../../constants/layout';
 import { useCurrentOverlay } from '../../hooks/useOverlay';
@@ -82,7 +83,7 @@ export function Sheet({ title, description, hasUnsavedChanges, onDismiss, footer
           </GestureDetector>
           {hasList ? (
             <View className="shrink" style={{ height: windowHeight * 0.6 }}>
-              {children}
+              <DeferredMount>{children}</DeferredMount>
             </View>
           ) : (
             <ScrollView
@@ -95,7 +96,7 @@ export function Sheet({ title, description, hasUnsavedChanges, onDismiss, footer
                   {description}
                 </Text>
               ) : null}
-              {children}
+              <DeferredMount>{children}</DeferredMount>
             </ScrollView>
           )}
           {footer ? <View className="flex-row gap-2 px-4 pb-3">{footer}</View> : null}

@@ -35,6 +35,8 @@ export function Filmstrip({ photos, selectedIndex, onSelectIndex }: FilmstripPro
         extraData={selectedIndex}
         getItemLayout={getCellLayout}
         initialScrollIndex={initialScrollIndex}
+        initialNumToRender={visibleCount}
+        maxToRenderPerBatch={4}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => setIsMeasured(true)}

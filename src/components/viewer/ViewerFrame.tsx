@@ -9,6 +9,7 @@ import { DARK_COLORS, getColorVariables } from '../../constants/colors';
 import { PaletteContext } from '../../context/PaletteContext';
 import { useBackPress } from '../../hooks/useBackPress';
 import { useCurrentOverlay } from '../../hooks/useOverlay';
+import { DeferredMount } from '../ui/DeferredMount';
 
 const DARK_VARIABLES = vars(getColorVariables(DARK_COLORS));
 
@@ -25,7 +26,7 @@ export function ViewerFrame({ children }: { children: ReactNode }) {
       <PaletteContext value={DARK_COLORS}>
         <View role="dialog" aria-label="Photo viewer" className="flex-1" style={DARK_VARIABLES}>
           <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-            {children}
+            <DeferredMount>{children}</DeferredMount>
           </View>
         </View>
       </PaletteContext>
