@@ -61,6 +61,19 @@ it('draws both color schemes', async () => {
   });
 });
 
+it('applies the font scale once', async () => {
+  PixelRatio.getFontScale.mockReturnValue(1.25);
+
+  await publishProject();
+
+  const textWidgets = getDrawnWidget().light.children.filter(({ type }) => type === 'TextWidget');
+  expect(textWidgets.map(({ props }) => props)).toMatchObject([
+    { fontSize: 18.75, allowFontScaling: false },
+    { fontSize: 13.75, allowFontScaling: false },
+    { fontSize: 15, allowFontScaling: false },
+  ]);
+});
+
 it('opens the link of the project on a tap', async () => {
   await publishProject({ id: 'a1' });
 

@@ -2,7 +2,14 @@ import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Notebook01Icon from '@hugeicons/core-free-icons/Notebook01Icon';
 import type { IconSvgElement } from '@hugeicons/react-native';
 import { PixelRatio } from 'react-native';
-import { FlexWidget, SvgWidget, TextWidget, type FlexWidgetStyle, type HexColor } from 'react-native-android-widget';
+import {
+  FlexWidget,
+  SvgWidget,
+  TextWidget,
+  type FlexWidgetStyle,
+  type HexColor,
+  type TextWidgetProps,
+} from 'react-native-android-widget';
 
 import { DARK_COLORS, LIGHT_COLORS, PRIMARY_GRADIENT, type ColorName } from '../../constants/colors';
 import { FONT_FAMILIES } from '../../constants/typography';
@@ -27,6 +34,11 @@ const GRADIENT_STYLE: FlexWidgetStyle = {
   backgroundGradient: { from: PRIMARY_GRADIENT.colors[0], to: PRIMARY_GRADIENT.colors[2], orientation: 'LEFT_RIGHT' },
 };
 
+/** The fonts of `getWidgetLayout` already include the font scale, so Android must not apply it again. */
+function WidgetText(props: TextWidgetProps) {
+  return <TextWidget allowFontScaling={false} truncate="END" {...props} />;
+}
+
 function renderBadge(icon: IconSvgElement, iconColor: HexColor, backgroundStyle: FlexWidgetStyle) {
   const paths = icon.map(([, attributes]) => `<path d="${attributes.d}"/>`).join('');
   const strokeAttributes = `fill="none" stroke="${iconColor}" stroke-width="1.5" stroke-linecap="round"`;
@@ -49,21 +61,19 @@ function renderProject({ title, nextStep, openUrl }: ProjectSnapshot, layout: Wi
       style={{ ...CARD_STYLE, backgroundColor: colors.sheet }}
     >
       {layout.hasBadge && renderBadge(Notebook01Icon, colors['on-primary'], GRADIENT_STYLE)}
-      <TextWidget
+      <WidgetText
         text={title}
         maxLines={layout.titleLineCount}
-        truncate="END"
         style={{ ...layout.titleFont, fontFamily: FONT_FAMILIES.heading, color: colors.foreground }}
       />
       <FlexWidget style={{ flex: 1 }} />
-      <TextWidget
+      <WidgetText
         text="Next step"
         style={{ ...layout.labelFont, fontFamily: FONT_FAMILIES.label, color: colors.accent }}
       />
-      <TextWidget
+      <WidgetText
         text={stepText}
         maxLines={layout.stepLineCount}
-        truncate="END"
         style={{ ...layout.stepFont, fontFamily: FONT_FAMILIES.regular, color: stepColor }}
       />
     </FlexWidget>
@@ -80,10 +90,9 @@ function renderEmptyState(title: string, layout: WidgetLayout, colors: WidgetPal
     >
       {layout.hasBadge && renderBadge(Add01Icon, colors.accent, { backgroundColor: colors['accent-tint'] })}
       <FlexWidget style={{ flex: 1 }} />
-      <TextWidget
+      <WidgetText
         text={title}
         maxLines={layout.emptyTitleLineCount}
-        truncate="END"
         style={{ ...layout.titleFont, fontFamily: FONT_FAMILIES.heading, color: colors.foreground }}
       />
     </FlexWidget>
