@@ -29,6 +29,12 @@ it('orders day and month by locale', () => {
   expect(americanFormatter.formatDate(parseLocalTime('2027-01-04T19:10Z'))).toBe('Jan 4');
 });
 
+it('uses Gregorian months in a locale whose calendar has other months', () => {
+  const persianFormatter = createDateFormatter({ languageTag: 'fa-IR', uses24HourClock: true }, () => TEST_NOW);
+
+  expect(persianFormatter.formatDate(parseLocalTime('2027-01-04T19:10Z'))).toBe('4 Jan');
+});
+
 it('follows a 12-hour clock setting', () => {
   expect(americanFormatter.formatTime(parseLocalTime('2027-01-04T19:10Z'))).toMatch(/^7:10\sPM$/);
 });

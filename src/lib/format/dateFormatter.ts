@@ -3,13 +3,27 @@ import type { Locale } from '../../services/Locale';
 
 export type DateFormatter = ReturnType<typeof createDateFormatter>;
 
+const FALLBACK_LANGUAGE_TAG = 'en-GB';
+
+/**
+ * Timelines and the calendar group days by Gregorian month, so a locale with other months, such as "fa-IR", would label
+ * them wrongly. Hermes ignores the option `calendar: 'gregory'`.
+ */
+function hasGregorianMonths(languageTag: string): boolean {
+  const monthFormat = new Intl.DateTimeFormat(languageTag, { month: 'long', timeZone: 'UTC' });
+  return monthFormat.format(Date.UTC(2027, 0, 1)) === monthFormat.format(Date.UTC(2027, 0, 31));
+}
+
 /** Formats `LocalTime` values in the phone's locale. Dates outside the current year include the year. */
 export function createDateFormatter(locale: Locale, getCurrentTime: () => number) {
+  let languageTag: string | undefined;
+
   function createFormat(options: Intl.DateTimeFormatOptions) {
     // Constructed on first use: Intl.DateTimeFormat is slow to create on Android.
     let format: Intl.DateTimeFormat | undefined;
     return (localTime: LocalTime) => {
-      format ??= new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: 'UTC' });
+      languageTag ??= hasGregorianMonths(locale.languageTag) ? locale.languageTag : FALLBACK_LANGUAGE_TAG;
+      format ??= new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
       return format.format(localTime);
     };
   }
