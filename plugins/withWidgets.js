@@ -1,4 +1,4 @@
-const { withDangerousMod, withPlugins } = require('expo/config-plugins');
+const { CodeGenerator, withDangerousMod, withPlugins } = require('expo/config-plugins');
 const fs = require('node:fs/promises');
 const path = require('node:path');
 
@@ -20,6 +20,9 @@ const ANDROID_WIDGET = {
   resizeMode: 'horizontal|vertical',
 };
 
+const WORK_MANAGER_KEEP_RULES = `-keep class * extends androidx.room.RoomDatabase { <init>(); }
+-keep class * extends androidx.work.InputMerger { <init>(); }`;
+
 /** The iOS widget is a separate bundle, so it needs its own copy of the fonts that its Info.plist lists. */
 function withIosWidgetFonts(config) {
   return withDangerousMod(config, [
@@ -32,9 +35,33 @@ function withIosWidgetFonts(config) {
   ]);
 }
 
+/**
+ * The Android widget depends on WorkManager 2.8, which calls two constructors by reflection that its own R8 rules do not
+ * keep under Android Gradle plugin 9. Without them, a release build crashes at launch and cannot run the widget's task.
+ */
+function withWorkManagerKeepRules(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const rulesPath = path.join(modConfig.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
+      const { contents } = CodeGenerator.mergeContents({
+        src: await fs.readFile(rulesPath, 'utf8'),
+        newSrc: WORK_MANAGER_KEEP_RULES,
+        anchor: /project specific keep options/,
+        offset: 1,
+        tag: 'benchnote-work-manager',
+        comment: '#',
+      });
+      await fs.writeFile(rulesPath, contents);
+      return modConfig;
+    },
+  ]);
+}
+
 module.exports = (config) =>
   withPlugins(config, [
     withIosWidgetFonts,
     '@bacons/apple-targets',
+    withWorkManagerKeepRules,
     ['react-native-android-widget', { fonts: FONT_PATHS, widgets: [ANDROID_WIDGET] }],
   ]);

@@ -40,6 +40,15 @@ describe('the widget', () => {
   it.each(['heading', 'label', 'regular'])('has the file of the %s font', (role) => {
     expect(readdirSync(getGeneratedPath(`${MAIN_DIRECTORY}/assets/fonts`))).toContain(`${FONT_FAMILIES[role]}.ttf`);
   });
+
+  it.each(['androidx.room.RoomDatabase', 'androidx.work.InputMerger'])(
+    'keeps from R8 the %s constructor that WorkManager calls by reflection',
+    (className) => {
+      const rules = readGeneratedFile('android/app/proguard-rules.pro').split('\n');
+
+      expect(rules).toContain(`-keep class * extends ${className} { <init>(); }`);
+    },
+  );
 });
 
 describe('the main activity', () => {
