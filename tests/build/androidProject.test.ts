@@ -63,6 +63,10 @@ describe('the main activity', () => {
   });
 });
 
+it('does not mirror the English screens on a phone with a right-to-left language', () => {
+  expect(application.$['android:supportsRtl']).toBe('false');
+});
+
 describe('storage', () => {
   const DATABASE = { domain: 'database', path: '.' };
   const PHOTOS = { domain: 'file', path: 'photos' };
