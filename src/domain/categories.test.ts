@@ -19,6 +19,8 @@ describe('getCraft', () => {
     ['Crochet', 'knitting'],
     ['Gunpla', 'scaleModel'],
     ['warhammer', 'miniatures'],
+    ['Doll’s house', 'miniatures'],
+    ['Wooden toys', 'woodwork'],
     ['Tanks in 1/35', 'scaleModel'],
   ])('maps the free text "%s" to %s', (category, expectedCraft) => {
     expect(getCraft(category)).toBe(expectedCraft);
@@ -32,9 +34,12 @@ describe('getCraft', () => {
     expect(getCraft('DIY synth kit')).toBe('electronics');
   });
 
-  it('ignores a keyword inside another word', () => {
-    expect(getCraft('Grayscale drawing')).toBe('general');
-  });
+  it.each(['Grayscale drawing', 'Synthetic wigs', 'Figured maple'])(
+    'ignores the keyword inside a word of %j',
+    (category) => {
+      expect(getCraft(category)).toBe('general');
+    },
+  );
 
   it.each([null, '', 'Bookbinding'])('returns general for %p', (category) => {
     expect(getCraft(category)).toBe('general');

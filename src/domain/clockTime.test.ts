@@ -6,7 +6,9 @@ it.each([
   ['7', '30', 'PM', 19.5],
   ['12', '00', 'AM', 0],
   ['12', '', 'PM', 12],
+  ['12', ' ', 'PM', 12],
   ['19', '30', 'AM', 19.5],
+  ['७', '३०', null, 7.5],
 ])('parses %s:%s %s as hour %d', (hourText, minuteText, period, expectedHours) => {
   expect(parseClockTime({ hourText, minuteText, period })).toEqual({ value: expectedHours * HOUR_MS });
 });

@@ -2,7 +2,7 @@ import type { ParseResult } from './result';
 import { normalizeDigits } from './text';
 import { HOUR_MS, MINUTE_MS, type LocalTime } from './time';
 
-export interface ClockTimeInput {
+interface ClockTimeInput {
   hourText: string;
   minuteText: string;
   /** `null` on a 24-hour clock. */
@@ -25,7 +25,7 @@ function parseClockPart(text: string, maxValue: number): number | null {
 /** Returns milliseconds since midnight. `period` applies to hours 1 to 12; any other hour is read as 24-hour time. */
 export function parseClockTime({ hourText, minuteText, period }: ClockTimeInput): ParseResult<number> {
   const hour = parseClockPart(hourText, 23);
-  const minute = parseClockPart(minuteText || '0', 59);
+  const minute = parseClockPart(minuteText.trim() || '0', 59);
   if (hour === null || minute === null) return { error: 'Enter a time of day, like 7:30.' };
 
   const hasPeriod = period !== null && hour >= 1 && hour <= 12;

@@ -25,6 +25,7 @@ it.each([
   ['1', '25', 5100],
   ['', '90', 5400],
   ['1,5', '', 5400],
+  ['১', '৩০', 5400],
   ['24', '0', 86_400],
 ])('parses %j hours and %j minutes as %d s', (hoursText, minutesText, expected) => {
   expect(parseDuration({ hoursText, minutesText })).toEqual({ value: expected });

@@ -3,9 +3,7 @@ import { z } from 'zod/v3';
 import { MAX_LENGTH } from './limits';
 import { formatInteger, isWithinLength } from './text';
 
-export type TextSchema = z.ZodType<string>;
-
-function createTextSchema(subject: string, maxLength: number, emptyMessage?: string): TextSchema {
+function createTextSchema(subject: string, maxLength: number, emptyMessage?: string): z.ZodType<string> {
   const lengthMessage = `${subject} can be up to ${formatInteger(maxLength)} characters.`;
   const schema = z.string().refine((text) => isWithinLength(text, maxLength), lengthMessage);
   return emptyMessage === undefined ? schema : schema.refine((text) => text.trim() !== '', emptyMessage);

@@ -1,5 +1,5 @@
 import { MAX_QUANTITY } from './limits';
-import { normalizeDigits } from './text';
+import { collapseWhitespace, normalizeDigits, removeInvisibleCharacters } from './text';
 
 const DECIMAL = /^(\d+[.,]?|\d*[.,]\d+)$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d+) ?\/ ?(\d+)$/;
@@ -8,19 +8,26 @@ const GROUPED_NUMBER = /^([1-9]\d{0,2}([ .,'])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d
 /** "1,250" and "1.500" read as either a decimal or a grouped integer. "1.125" is taken as a decimal. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}(,\d{3}|\.\d\d0)$/;
 
+/** NFKC turns "2½" into "21⁄2" and "2²" into "22", so these are separated from the digits before them. */
+const VULGAR_FRACTION_OR_SUPERSCRIPT = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+/g;
+
+/** Converts the digits and separators of any keyboard to ASCII. */
 function normalizeQuantityText(text: string): string {
-  // NFKC expands "2½" to "21⁄2", so a vulgar fraction is separated from its whole part first.
-  return normalizeDigits(text.replace(/[¼-¾⅐-⅞]/g, ' $&'))
-    .replace(/⁄/g, '/')
-    .replace(/\s+/g, ' ')
-    .trim();
+  const separatedText = removeInvisibleCharacters(text).replace(VULGAR_FRACTION_OR_SUPERSCRIPT, ' $&');
+  return collapseWhitespace(normalizeDigits(separatedText))
+    .replace(/[\u066B。·]/g, '.')
+    .replace(/[\u060C、]/g, ',')
+    .replace(/[\u066C’]/g, "'")
+    .replace(/[⁄∕]/g, '/')
+    .replace(/ ?[-‐–] ?/g, '-');
 }
 
+/** Returns `NaN` if `text` is in none of the three formats. */
 function parseNumber(text: string): number {
   if (DECIMAL.test(text)) return Number(text.replace(',', '.'));
 
-  const fraction = FRACTION.exec(text);
-  if (fraction !== null) return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
+  const [, wholePart = '0', numerator, denominator] = FRACTION.exec(text) ?? [];
+  if (numerator !== undefined) return Number(wholePart) + Number(numerator) / Number(denominator);
 
   const [, integerPart, , decimalPart = '0'] = GROUPED_NUMBER.exec(text) ?? [];
   return integerPart === undefined ? NaN : Number(`${integerPart.replace(/\D/g, '')}.${decimalPart}`);
@@ -31,7 +38,7 @@ export function parseQuantity(text: string): number | null {
   const normalizedText = normalizeQuantityText(text);
   if (AMBIGUOUS_NUMBER.test(normalizedText)) return null;
   const quantity = parseNumber(normalizedText);
-  return quantity <= MAX_QUANTITY ? quantity : null;
+  return Number.isNaN(quantity) || quantity > MAX_QUANTITY ? null : quantity;
 }
 
 /** Returns the user-facing message for `text`, or `null` if it is empty or valid. */
@@ -46,6 +53,7 @@ export function getQuantityError(text: string): string | null {
   return Number.isFinite(quantity) ? 'That quantity is too large.' : 'Enter a number, like 2, 1.5 or 1/2.';
 }
 
+/** Rounds to four decimal places, or below 1 to four significant digits. */
 export function formatQuantity(quantity: number): string {
   return String(Number(quantity < 1 ? quantity.toPrecision(4) : quantity.toFixed(4)));
 }

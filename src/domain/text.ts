@@ -13,9 +13,32 @@ export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
 
-/** Converts full-width, Arabic-Indic and Persian digits to ASCII. */
+/** A flag, or a character with its marks, Hangul jamo, voicing mark, skin tone and joined emoji. */
+const GRAPHEME = /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u1160-\u11FF\uFF9E\uFF9F\u{1F3FB}-\u{1F3FF}]|\u200D[^])*/gu;
+
+export function splitGraphemes(text: string): string[] {
+  return text.match(GRAPHEME) ?? [];
+}
+
+/** Removes soft hyphens, zero-width characters, direction marks and variation selectors. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F]/g, '');
+}
+
+/** The zeros of Arabic, Persian, nine Indic scripts, Thai, Lao, Tibetan, Burmese and Khmer. Each is followed by 1 to 9. */
+const ZERO_CODE_POINTS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20, 0x1040, 0x17e0,
+];
+
+function normalizeDigit(character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9);
+  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
+}
+
+/** Applies NFKC, which covers full-width digits, and converts the digits of other scripts to ASCII. */
 export function normalizeDigits(text: string): string {
-  return text.normalize('NFKC').replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+  return text.normalize('NFKC').replace(/[\u0660-\u17E9]/g, normalizeDigit);
 }
 
 export function formatInteger(value: number): string {

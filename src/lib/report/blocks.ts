@@ -35,7 +35,7 @@ export function buildHeadingBlock(heading: Heading): Block {
   return { type: 'heading', ...heading, marginTopPt: sectionGap, heightPt: headingHeight };
 }
 
-/** Blocks of one kind sit closer to each other than to the block before them. */
+/** The margin between blocks of one type is smaller than the margin before the first of them. */
 const getListMarginPt = (index: number) => (index === 0 ? blockGap : lineGap);
 
 export function buildNoteBlocks(notes: string, widthPt: number): Block[] {

@@ -1,6 +1,6 @@
 import { getContentWidthPt, LENGTHS_PT, type TextStyle } from './pageMetrics';
 import type { PhotoFrame } from './photoRows';
-import type { Report } from './report';
+import type { Report, ReportEntry } from './report';
 import { estimateTextHeightPt } from './textMetrics';
 import { formatDuration } from '../../domain/duration';
 import { getTotalDurationSec } from '../../domain/projects';
@@ -25,11 +25,13 @@ export interface Cover {
   totals: { value: string; label: string }[];
 }
 
+/** Returns "27 May 2026 to 4 Jan 2027", or one date if the first and last sessions share it. */
 function formatDateRange({ entries, dateFormatter }: Report): string {
-  const dates = [...entries.slice(0, 1), ...entries.slice(-1)].map(({ session }) =>
-    dateFormatter.formatFullDate(getLocalStartTime(session)),
-  );
-  return [...new Set(dates)].join(' to ');
+  const formatEntryDate = (entry: ReportEntry | undefined) =>
+    entry === undefined ? '' : dateFormatter.formatFullDate(getLocalStartTime(entry.session));
+  const firstDate = formatEntryDate(entries[0]);
+  const lastDate = formatEntryDate(entries.at(-1));
+  return firstDate === lastDate ? firstDate : `${firstDate} to ${lastDate}`;
 }
 
 /** Omits the totals that are zero. */

@@ -87,13 +87,23 @@ it('prints a session of 30 photos in two batches, with every page full', async (
   expect(device.pdfPrinter.printedDocuments.map(getPagePhotoCounts)).toEqual([[6, 6, 6, 6], [6]]);
 });
 
-it('merges the batches into one PDF with the title of the project', async () => {
+it('merges the batches into one PDF with all six pages', async () => {
   const { device, runJob } = await setUpJob(buildRecords(1, 30));
 
   const { files } = await runJob();
 
   const pdf = await PDFDocument.load(device.files.get(files[0].uri));
-  expect([files.length, pdf.getPageCount(), pdf.getTitle()]).toEqual([1, 6, 'Spitfire']);
+  expect(files).toHaveLength(1);
+  expect(pdf.getPageCount()).toBe(6);
+});
+
+it('sets the title of the PDF to that of the project', async () => {
+  const { device, runJob } = await setUpJob(buildRecords(1, 30));
+
+  const { files } = await runJob();
+
+  const pdf = await PDFDocument.load(device.files.get(files[0].uri));
+  expect(pdf.getTitle()).toBe('Spitfire');
 });
 
 it('ends a batch early when its HTML is long', async () => {

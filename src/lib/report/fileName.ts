@@ -1,4 +1,4 @@
-import { collapseWhitespace } from '../../domain/text';
+import { collapseWhitespace, removeInvisibleCharacters, splitGraphemes } from '../../domain/text';
 
 /** File systems allow 255 bytes. The rest is for the part number and the extensions. */
 const MAX_STEM_BYTE_COUNT = 200;
@@ -9,15 +9,24 @@ const UNSAFE_CHARACTERS = /[*?"<>#%[\]{}^`\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 
 function truncateToByteCount(text: string, maxByteCount: number): string {
   const encoder = new TextEncoder();
-  const characters = [...text];
-  while (encoder.encode(characters.join('')).length > maxByteCount) characters.pop();
-  return characters.join('');
+  const graphemes = splitGraphemes(text);
+  while (encoder.encode(graphemes.join('')).length > maxByteCount) graphemes.pop();
+  return graphemes.join('');
+}
+
+function getFileStem(title: string): string {
+  const safeTitle = title
+    .normalize('NFC')
+    .replace(/: /g, ' - ')
+    .replace(SEPARATORS, '-')
+    .replace(UNSAFE_CHARACTERS, ' ');
+  // A leading dot hides the file.
+  const stem = truncateToByteCount(collapseWhitespace(safeTitle), MAX_STEM_BYTE_COUNT).replace(/^[-. ]+|[-. ]+$/g, '');
+  return removeInvisibleCharacters(stem).trim() === '' ? 'Project report' : stem;
 }
 
 /** Returns "1-72 Spitfire.pdf", or "1-72 Spitfire (2 of 3).pdf". Letters of any script and emoji are kept. */
 export function getReportFileName(title: string, fileIndex: number, fileCount: number): string {
-  const safeTitle = collapseWhitespace(title.normalize('NFC').replace(SEPARATORS, '-').replace(UNSAFE_CHARACTERS, ' '));
-  // A leading dot hides the file.
-  const stem = truncateToByteCount(safeTitle, MAX_STEM_BYTE_COUNT).replace(/^[-. ]+|[-. ]+$/g, '') || 'Project report';
+  const stem = getFileStem(title);
   return fileCount === 1 ? `${stem}.pdf` : `${stem} (${fileIndex + 1} of ${fileCount}).pdf`;
 }

@@ -7,7 +7,7 @@ import { renderFont, renderStyleSheet } from './styleSheet';
 import { formatCount } from '../../domain/text';
 
 /** Base64 JPEG data by photo id. A photo without an entry prints as a placeholder. */
-export type PhotoData = ReadonlyMap<string, string>;
+type PhotoData = ReadonlyMap<string, string>;
 
 const ISSUE_LABELS = { open: 'Open issue', resolved: 'Resolved' };
 
@@ -27,12 +27,12 @@ const renderImage = (frame: PhotoFrame, base64: string) =>
 
 function renderFigure(frame: PhotoFrame, minCaptionWidthPt: number, base64?: string): string {
   const { photo, widthPt } = frame;
-  const picture =
+  const image =
     base64 === undefined
       ? `<div class="frame placeholder" ${renderSize(frame)}>Photo not available</div>`
       : renderImage(frame, base64);
   const caption = photo.caption ? renderText('figcaption', photo.caption) : '';
-  return `<figure style="width: ${Math.max(widthPt, minCaptionWidthPt)}pt">${picture}${caption}</figure>`;
+  return `<figure style="width: ${Math.max(widthPt, minCaptionWidthPt)}pt">${image}${caption}</figure>`;
 }
 
 function renderBlockChildren(block: Block, photoData: PhotoData): string[] {

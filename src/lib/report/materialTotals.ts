@@ -9,14 +9,24 @@ export interface MaterialTotal {
   amount: string;
 }
 
+/** Ignores case and an English plural ending: "Coats" has the key of "coat", and "inches" that of "inch". */
+function getUnitKey(unit: string | null): string | undefined {
+  return unit?.toLowerCase().replace(/(..)(?:es|e|s)$/, '$1');
+}
+
+/** Returns the first of the longest spellings, which is the plural if any use has it. */
+function getLongestUnit(uses: readonly MaterialUse[]): string | null {
+  return uses.flatMap(({ unit }) => unit ?? []).sort((left, right) => right.length - left.length)[0] ?? null;
+}
+
 function formatTotalAmount(uses: readonly MaterialUse[]): string {
   const measuredUses = uses.filter(({ quantity }) => quantity !== null);
-  const usesByUnit = groupBy(measuredUses, ({ unit }) => unit?.toLowerCase());
+  const usesByUnit = groupBy(measuredUses, ({ unit }) => getUnitKey(unit));
   return [...usesByUnit.values()]
     .map((unitUses) =>
       formatMaterialAmount({
         quantity: unitUses.reduce((sum, { quantity }) => sum + (quantity ?? 0), 0),
-        unit: unitUses[0]?.unit ?? null,
+        unit: getLongestUnit(unitUses),
       }),
     )
     .join(' + ');

@@ -61,7 +61,8 @@ export function* generatePages(report: Report): Generator<Page> {
   function finishPage(): Page {
     const blocks = fitBlocks(pageBlocks, maxHeightPt);
     pageBlocks = [];
-    return { pageNumber: ++pageNumber, blocks, startedSessionCount: Math.min(sectionCount, report.entries.length) };
+    pageNumber++;
+    return { pageNumber, blocks, startedSessionCount: Math.min(sectionCount, report.entries.length) };
   }
 
   for (const { heading, blocks } of generateSections(report)) {

@@ -8,7 +8,7 @@ import type { DateFormatter } from '../format/dateFormatter';
 /** Bounds the file checks on a device that has none of the project's photo files. */
 const MAX_COVER_CANDIDATES = 20;
 
-export interface ReportOptions {
+interface ReportOptions {
   excludedSessionIds: ReadonlySet<string>;
   photoSize: PhotoSize;
   paper: PaperSize;

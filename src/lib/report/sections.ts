@@ -16,7 +16,7 @@ import { formatMaterial } from '../../domain/materials';
 import { formatCount } from '../../domain/text';
 import { getLocalStartTime } from '../../domain/time';
 
-export interface Section {
+interface Section {
   heading: Heading;
   blocks: Block[];
 }

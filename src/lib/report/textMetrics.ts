@@ -1,4 +1,6 @@
 import type { TextStyle } from './pageMetrics';
+import { memoizeByText } from '../../domain/memoizeByText';
+import { splitGraphemes } from '../../domain/text';
 
 /** Upper estimates of advance widths in Poppins, DM Sans and the system's fallback fonts. The first match applies. */
 const WIDTH_CLASSES = [
@@ -14,16 +16,9 @@ const WIDTH_CLASSES = [
 /** Emoji and all other scripts. */
 const DEFAULT_WIDTH_EM = 1.4;
 
-const widthsByCharacter = new Map<string, number>();
-
-function getCharacterWidthEm(character: string): number {
-  let widthEm = widthsByCharacter.get(character);
-  if (widthEm === undefined) {
-    widthEm = WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.widthEm ?? DEFAULT_WIDTH_EM;
-    widthsByCharacter.set(character, widthEm);
-  }
-  return widthEm;
-}
+const getCharacterWidthEm = memoizeByText(
+  (character) => WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.widthEm ?? DEFAULT_WIDTH_EM,
+);
 
 export function estimateTextWidthPt(text: string, { fontSizePt }: TextStyle): number {
   let widthEm = 0;
@@ -31,7 +26,7 @@ export function estimateTextWidthPt(text: string, { fontSizePt }: TextStyle): nu
   return widthEm * fontSizePt;
 }
 
-/** Splits `text` into estimated lines: after spaces, and inside a word that is wider than `maxWidthPt`. */
+/** Splits `text` into estimated lines: after spaces, and between the graphemes of a word wider than `maxWidthPt`. */
 export function wrapText(text: string, style: TextStyle, maxWidthPt: number): string[] {
   const lines: string[] = [];
   let line = '';
@@ -45,11 +40,12 @@ export function wrapText(text: string, style: TextStyle, maxWidthPt: number): st
   }
 
   for (const word of text.match(/[^ ]+ */g) ?? []) {
-    breakLineBefore(estimateTextWidthPt(word, style));
-    for (const character of word) {
-      const widthPt = getCharacterWidthEm(character) * style.fontSizePt;
+    const wordWidthPt = estimateTextWidthPt(word, style);
+    breakLineBefore(wordWidthPt);
+    for (const segment of wordWidthPt > maxWidthPt ? splitGraphemes(word) : [word]) {
+      const widthPt = estimateTextWidthPt(segment, style);
       breakLineBefore(widthPt);
-      line += character;
+      line += segment;
       lineWidthPt += widthPt;
     }
   }

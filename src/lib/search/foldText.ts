@@ -1,5 +1,5 @@
-import { memoizeByText } from './memoizeByText';
-import { normalizeDigits } from '../../domain/text';
+import { memoizeByText } from '../../domain/memoizeByText';
+import { normalizeDigits, removeInvisibleCharacters } from '../../domain/text';
 
 /** One non-ASCII code point, with the kana voicing mark that follows it. */
 const NON_ASCII_CHARACTER = /[\u0080-\u{10FFFF}][\u3099\u309A\uFF9E\uFF9F]?/gu;
@@ -7,14 +7,11 @@ const NON_ASCII_CHARACTER = /[\u0080-\u{10FFFF}][\u3099\u309A\uFF9E\uFF9F]?/gu;
 /** Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and tatweel. Indic and Thai signs are kept. */
 const DIACRITICS = /[\u0300-\u036F\u0591-\u05BD\u05BF\u05C1\u05C2\u05C7\u0610-\u061A\u0640\u064B-\u065F\u0670]/g;
 
-/** Soft hyphen, zero-width characters, direction marks and variation selectors. */
-const INVISIBLE_CHARACTERS = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F]/g;
-
 const VOICED_KANA = /.[\u3099\u309A]/g;
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
 
-/** Lowercase characters that Unicode does not decompose, by the text that replaces them. */
+/** Lowercase letters and punctuation that Unicode decomposition does not unify, by the text that replaces them. */
 const VARIANTS_BY_REPLACEMENT = {
   ae: 'æ',
   d: 'đð',
@@ -39,23 +36,29 @@ const VARIANTS_BY_REPLACEMENT = {
   ه: 'ة',
   ي: 'ىی',
   // Typographic punctuation.
-  "'": '‘’‚ʼ′',
-  '"': '“”„«»',
+  "'": '‘’‚ʼʻ′´‹›\u05F3',
+  '"': '“”„«»″\u05F4',
+  '-': '−',
+  '.': '\u066B',
   '/': '⁄',
   x: '×',
 };
 
-function replaceVariant(character: string): string {
-  return Object.entries(VARIANTS_BY_REPLACEMENT).find(([, variants]) => variants.includes(character))?.[0] ?? character;
-}
+const REPLACEMENTS_BY_VARIANT = new Map(
+  Object.entries(VARIANTS_BY_REPLACEMENT).flatMap(([replacement, variants]) =>
+    [...variants].map((variant) => [variant, replacement] as const),
+  ),
+);
+
+const replaceVariant = (character: string) => REPLACEMENTS_BY_VARIANT.get(character) ?? character;
 
 // Memoized because each `normalize` call on Android goes through JNI.
 const foldCharacter = memoizeByText((character) =>
-  normalizeDigits(character)
+  // Variants are also replaced before decomposition, which turns ´ into a space and ″ into two primes.
+  normalizeDigits(removeInvisibleCharacters(replaceVariant(character)))
     .normalize('NFKD')
     .toLowerCase()
     .replace(DIACRITICS, '')
-    .replace(INVISIBLE_CHARACTERS, '')
     // Recomposed, since a decomposed ぎ would start with き.
     .replace(VOICED_KANA, (kana) => kana.normalize('NFC'))
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET))

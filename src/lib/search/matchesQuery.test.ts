@@ -27,6 +27,8 @@ describe('case and diacritics', () => {
     ['احمر', 'أحمر'],
     ['كيف', 'کیف'],
     ['12', '١٢'],
+    ['12', '१२'],
+    ['1.5', '١٫٥'],
     ['שלחן', 'שֻׁלְחָן'],
     ['עץ', 'עצים'],
     ['xf-1', 'ＸＦ－１'],
@@ -102,6 +104,14 @@ describe('codes, punctuation and emoji', () => {
     ["dad's", 'Dad’s clock', true],
     ['dad’s', "Dad's clock", true],
     ['“walnut”, oil?', 'walnut oil', true],
+    ["dad's", 'Dad´s clock', true],
+    ['2"x4', '2″×4″ stud', true],
+    ['ס"מ', '5 ס״מ', true],
+    ['xf-1', 'XF−1', true],
+    ['【胡桃】', '胡桃木桌面', true],
+    ['胡桃，桌面', '胡桃木桌面', true],
+    ['walnut,oil', 'Oiled the walnut', true],
+    ['1,5', '1 coat, 5 hours', false],
     ['(thin', 'Glue (thin)', true],
     ['c++', 'C++ firmware', true],
     ['c++', 'Cut the wire', false],
@@ -130,7 +140,7 @@ it.each([
   expect(matchesQuery('a'.repeat(300), 'a'.repeat(length))).toBe(expected);
 });
 
-it('finds any text by itself', () => {
+it('matches any text when the query is that text', () => {
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })), (text) => {
       fc.pre(parseQuery(text).length > 0);

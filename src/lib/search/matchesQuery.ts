@@ -6,7 +6,9 @@ import { isWithinLength } from '../../domain/text';
 export const MAX_QUERY_LENGTH = 200;
 
 /** Quotes and brackets around a word, and sentence punctuation after it. */
-const SURROUNDING_PUNCTUATION = /^["'([¿¡「]+|["')\].,;:!?」。、،؟]+$/g;
+const SURROUNDING_PUNCTUATION = /^["'([{¿¡「『【《〈]+|["')\]}.,;:!?」』】》〉。、،؟]+$/g;
+/** These end a word even without a space after them, as in Chinese and Japanese. A decimal comma does not. */
+const LIST_SEPARATOR = /[;、。،]|,(?!\d)/g;
 
 export function isQueryTooLong(query: string): boolean {
   return !isWithinLength(query, MAX_QUERY_LENGTH);
@@ -15,7 +17,7 @@ export function isQueryTooLong(query: string): boolean {
 /** Returns the terms of `query`: its distinct words, normalized. A query that is too long has none. */
 export function parseQuery(query: string): string[] {
   if (isQueryTooLong(query)) return [];
-  const words = foldText(query).match(/\S+/g) ?? [];
+  const words = foldText(query).replace(LIST_SEPARATOR, '$& ').match(/\S+/g) ?? [];
   const terms = words
     // A word that consists of punctuation is searched as typed.
     .map((word) => normalizeText(word.replace(SURROUNDING_PUNCTUATION, '') || word))
@@ -28,7 +30,9 @@ export function filterByTerms<Item extends { normalizedText: string }>(
   items: Item[],
   terms: readonly string[],
 ): Item[] {
-  return terms.reduce((matches, term) => matches.filter(({ normalizedText }) => normalizedText.includes(term)), items);
+  let matches = items;
+  for (const term of terms) matches = matches.filter(({ normalizedText }) => normalizedText.includes(term));
+  return matches;
 }
 
 /** True if every word of `query` starts a word of `text`. A query without terms matches nothing. */

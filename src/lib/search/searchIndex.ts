@@ -1,7 +1,7 @@
-import { memoizeByText } from './memoizeByText';
 import { normalizeText } from './normalizeText';
 import type { Journal } from '../../domain/journal';
 import { getMaterialKey } from '../../domain/materials';
+import { memoizeByText } from '../../domain/memoizeByText';
 import { getSavedSessions } from '../../domain/projects';
 import type { Issue, MaterialUse, NextStep, Photo, Project, Session } from '../../domain/records';
 import { getDeviceLocalTime, getLocalStartTime, type LocalTime } from '../../domain/time';

@@ -1,5 +1,6 @@
-import { getSourceRanges, normalizeText, splitGraphemes, type TextRange } from './normalizeText';
+import { getSourceRanges, normalizeText, type TextRange } from './normalizeText';
 import { splitNotes } from '../../domain/notes';
+import { splitGraphemes } from '../../domain/text';
 
 export interface TextSegment {
   text: string;
@@ -60,8 +61,8 @@ function selectLines(text: string, terms: readonly string[]): string[] {
 function truncateStart(text: string, maxLength: number): string {
   const graphemes = splitGraphemes(text);
   if (graphemes.length <= maxLength) return text;
-  const ending = graphemes.slice(-maxLength).join('');
-  return `…${ending.slice(ending.indexOf(' ') + 1)}`;
+  const suffix = graphemes.slice(-maxLength).join('');
+  return `…${suffix.slice(suffix.indexOf(' ') + 1)}`;
 }
 
 /** Returns the matching lines of `text`, with at most `maxContextLength` graphemes before the first match. */
