@@ -9,7 +9,7 @@ import { collapseWhitespace } from '../../domain/text';
 
 export type { SpokenMaterial };
 
-export interface ClassifiedTranscript {
+interface ClassifiedTranscript {
   work: string[];
   materials: SpokenMaterial[];
   issues: string[];

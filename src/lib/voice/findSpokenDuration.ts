@@ -60,10 +60,10 @@ function getScope({ body }: ClassifiedClause): SpokenDuration['scope'] {
 
 function findWorkingTimes(clause: ClassifiedClause): SpokenDuration[] {
   const durations: SpokenDuration[] = [];
-  // "The glue takes ten minutes" is about a thing; "the sanding took ten minutes" is about the work.
-  const isAboutThing =
+  // "The glue takes ten minutes" is process time; "the sanding took ten minutes" is working time.
+  const isProcessTime =
     clause.subject === 'other' && !hasWord(clause.mainVerb, 'took', 'is', 'was') && !isCraftVerb(clause.mainVerb);
-  const isWaiting = isAboutThing || WAITING_CUES.matchesAnywhere(clause.body);
+  const isWaiting = isProcessTime || WAITING_CUES.matchesAnywhere(clause.body);
   const scope = getScope(clause);
   let index = 0;
   while (index < clause.body.length) {

@@ -63,8 +63,9 @@ function readDecimalPart(tokens: readonly Token[], index: number): NumberMatch |
   let endIndex = index + 1;
   while (CARDINALS.has(getContinuation(tokens, endIndex))) {
     const number = readSimpleNumber(tokens, endIndex);
-    digits += number?.value;
-    endIndex = number?.endIndex ?? tokens.length;
+    if (number === null) break;
+    digits += String(number.value);
+    endIndex = number.endIndex;
   }
   return digits === '' ? null : { value: Number(`0.${digits}`), endIndex };
 }

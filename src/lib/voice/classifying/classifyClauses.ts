@@ -1,15 +1,14 @@
 import {
   continuesPlan,
   dependsOnPrevious,
-  impliesProblem,
   introducesNext,
   isHeading,
   isPastByContext,
-  namesOpenTask,
   precedesPlanDetail,
 } from './clauseContext';
 import { isPastTense, statesPlan } from './detectPlan';
 import { getOutcome } from './detectProblem';
+import { impliesProblem, namesOpenTask } from './inferCategory';
 import type { Category, ClassifiedClause, Clause } from '../splitting/clause';
 import { MEASURE_OPENERS } from '../vocabulary/splittingCues';
 
@@ -57,7 +56,7 @@ export function classifyClauses(clauses: readonly Clause[]): ClassifiedClause[] 
     hasIssue ||= category === 'issues';
   });
 
-  // Backward, so that a category passes along a whole list: "Sanding, priming and painting still to do".
+  // Backward, so that a category propagates through a whole list: "Sanding, priming and painting still to do".
   for (let index = classifiedClauses.length - 2; index >= 0; index--) {
     const [clause, next] = classifiedClauses.slice(index, index + 2);
     if (clause && next && introducesNext(clause, next, index === 0)) clause.category = next.category;

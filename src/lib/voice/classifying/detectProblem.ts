@@ -1,7 +1,7 @@
 import type { Clause } from '../splitting/clause';
 import { isCraftVerb } from '../tokens/lexicon';
 import { hasTag, hasWord, type Token } from '../tokens/token';
-import { HARMLESS_PHRASES, NEGATIONS, SUCCESS_CUES } from '../vocabulary/outcomeCues';
+import { FALSE_PROBLEM_CUES, NEGATIONS, SUCCESS_CUES } from '../vocabulary/outcomeCues';
 import {
   DAMAGE_VERBS,
   DISCOVERY_VERBS,
@@ -58,10 +58,10 @@ export function getOutcome(clause: Clause): Outcome {
   let isPredicateNegated = false;
 
   for (let index = 0; index < body.length; index++) {
-    const harmlessLength = HARMLESS_PHRASES.getMatchLength(body, index);
-    if (harmlessLength > 0) {
+    const falseCueLength = FALSE_PROBLEM_CUES.getMatchLength(body, index);
+    if (falseCueLength > 0) {
       isSuccess = true;
-      index += harmlessLength - 1;
+      index += falseCueLength - 1;
     } else if (hasMistakeAt(body, index) || (canStateDefect && hasDefectAt(body, index))) {
       if (index - negationIndex > NEGATION_SCOPE_LENGTH) return 'problem';
       isSuccess = true;

@@ -7,9 +7,9 @@ export interface Item {
   tokens: Token[];
 }
 
-const MIN_STANDALONE_LENGTH = 3;
+const MIN_STANDALONE_TOKEN_COUNT = 3;
 /** An item stops growing at this token count, which keeps it well below the length limit of an issue or next step. */
-const MAX_ITEM_LENGTH = 40;
+const MAX_ITEM_TOKEN_COUNT = 40;
 
 /** True if `clause` completes `previous`: "deburred | and dimpled the skins", "a spot | I missed on the lid". */
 function completesPrevious({ body, link, subject }: ClassifiedClause, previous: ClassifiedClause): boolean {
@@ -26,10 +26,10 @@ function refersBack({ body, link, category }: ClassifiedClause): boolean {
 }
 
 function belongsToItem(clause: ClassifiedClause, previous: ClassifiedClause, item: Item): boolean {
-  if (clause.category !== item.category || clause.isSentenceStart || item.tokens.length >= MAX_ITEM_LENGTH) {
+  if (clause.category !== item.category || clause.isSentenceStart || item.tokens.length >= MAX_ITEM_TOKEN_COUNT) {
     return false;
   }
-  if (clause.form === 'fragment' || Math.min(clause.body.length, item.tokens.length) < MIN_STANDALONE_LENGTH) {
+  if (clause.form === 'fragment' || Math.min(clause.body.length, item.tokens.length) < MIN_STANDALONE_TOKEN_COUNT) {
     return true;
   }
 

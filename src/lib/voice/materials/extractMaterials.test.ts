@@ -63,7 +63,7 @@ it.each([
 });
 
 describe('known material names', () => {
-  it('finds a name that no other rule would', () => {
+  it('finds a known name that is outside the vocabulary', () => {
     expect(getNames('the mystery brew went on nicely', ['Mystery Brew'])).toEqual(['Mystery Brew']);
   });
 

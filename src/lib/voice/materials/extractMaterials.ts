@@ -15,7 +15,7 @@ export interface SpokenMaterial {
   unit: string | null;
 }
 
-const MAX_NAME_LENGTH = 6;
+const MAX_NAME_TOKEN_COUNT = 6;
 /** On their own, these units measure the workpiece. */
 const DIMENSION_UNITS: (string | null)[] = ['mm', 'cm', 'inch'];
 
@@ -23,7 +23,7 @@ const DIMENSION_UNITS: (string | null)[] = ['mm', 'cm', 'inch'];
 function trimName(name: readonly Token[]): Token[] {
   const hasPartSuffix =
     WORKPIECE_PARTS.hasToken(name.at(-1)) && MATERIALS.matchesEnd(name.slice(0, -1)) && !MATERIALS.matchesEnd(name);
-  return (hasPartSuffix ? name.slice(0, -1) : name).slice(-MAX_NAME_LENGTH);
+  return (hasPartSuffix ? name.slice(0, -1) : name).slice(-MAX_NAME_TOKEN_COUNT);
 }
 
 /** True if only a comma or a linking word separates `phrase` from `previous`. */
@@ -35,7 +35,7 @@ function continuesList(tokens: readonly Token[], phrase: NounPhrase, previous: N
 }
 
 /** True if the list entry after `separator` shares the `role` of the entry before it. */
-function passesRoleOn(role: PhraseRole, separator: Token | undefined): boolean {
+function propagatesRole(role: PhraseRole, separator: Token | undefined): boolean {
   return USAGE_ROLES.includes(role) || (role === 'excluded' && hasWord(separator, 'and', 'or'));
 }
 
@@ -75,7 +75,11 @@ function findMentions(item: Item, findKnownName: KnownNameFinder): SpokenMateria
   phrases.forEach((phrase, index) => {
     if (phrase.nameIndex < knownNameEndIndex) return;
     const isListed = continuesList(tokens, phrase, phrases[index - 1]);
-    role = getPhraseRole(tokens, phrase, isListed && passesRoleOn(role, tokens[phrase.startIndex - 1]) ? role : 'free');
+    role = getPhraseRole(
+      tokens,
+      phrase,
+      isListed && propagatesRole(role, tokens[phrase.startIndex - 1]) ? role : 'free',
+    );
     const name = tokens.slice(phrase.nameIndex, phrase.endIndex);
     if (name.length === 0) {
       if (!hasTag(getPreviousToken(tokens, phrase.startIndex), 'pastVerb')) attachAmount(mentions.at(-1), phrase);

@@ -18,7 +18,7 @@ function hasProperName({ item, phrase, name }: MaterialCandidate): boolean {
   return name.some((_, offset) => isProperName(item.tokens, phrase.nameIndex + offset));
 }
 
-function looksLikeProduct(candidate: MaterialCandidate): boolean {
+function hasProductCue(candidate: MaterialCandidate): boolean {
   return hasProperName(candidate) || hasProductCode(candidate.name) || COLORS.matchesAnywhere(candidate.name);
 }
 
@@ -35,7 +35,7 @@ function isSizedStock({ name }: MaterialCandidate): boolean {
 function isMaterialByRole(candidate: MaterialCandidate): boolean {
   const { item, phrase, name, role, followsMaterial } = candidate;
   const { tokens } = item;
-  const isProduct = looksLikeProduct(candidate);
+  const isProduct = hasProductCue(candidate);
   if (role === 'used' && isProduct) return true;
   if (role === 'means' && COLORS.matchesEnd(name)) return true;
   if (!lacksArticle(candidate)) return false;
@@ -76,6 +76,6 @@ export function isMaterialByContext(candidate: MaterialCandidate): boolean {
     return BULK_UNITS.includes(unit) || (role === 'used' && hasProperName(candidate));
   }
   // "Four pieces of the roof" counts parts of the workpiece.
-  if (phrase.isMeasured) return !phrase.isDefinite || unit !== 'piece' || looksLikeProduct(candidate);
+  if (phrase.isMeasured) return !phrase.isDefinite || unit !== 'piece' || hasProductCue(candidate);
   return isMaterialByRole(candidate);
 }

@@ -14,7 +14,7 @@ interface KnownNameMatch {
 
 export type KnownNameFinder = (tokens: readonly Token[], phrase: NounPhrase) => KnownNameMatch | undefined;
 
-const MAX_KNOWN_NAME_LENGTH = 10;
+const MAX_MATCH_TOKEN_COUNT = 10;
 const PRODUCT_CODE = /\b[a-z]{1,3}-\d{1,4}\b/i;
 
 /** Ignores case, spacing, punctuation and a plural ending, so that "xf 62" matches "XF-62". */
@@ -44,7 +44,7 @@ export function createKnownNameFinder(knownMaterialNames: readonly string[]): Kn
     let spokenText = '';
     let numericText = '';
     let index = startIndex;
-    while (index < Math.min(tokens.length, startIndex + MAX_KNOWN_NAME_LENGTH)) {
+    while (index < Math.min(tokens.length, startIndex + MAX_MATCH_TOKEN_COUNT)) {
       // Speech recognition can spell out the number of a product: "xf sixty two".
       const number = CARDINALS.has(tokens[index]?.word ?? '') ? readNumber(tokens, index) : null;
       const endIndex = number?.endIndex ?? index + 1;
@@ -59,7 +59,7 @@ export function createKnownNameFinder(knownMaterialNames: readonly string[]): Kn
   }
 
   return function findKnownName(tokens, phrase) {
-    const lastIndex = Math.min(phrase.endIndex, phrase.startIndex + MAX_KNOWN_NAME_LENGTH);
+    const lastIndex = Math.min(phrase.endIndex, phrase.startIndex + MAX_MATCH_TOKEN_COUNT);
     for (let index = phrase.startIndex; index < lastIndex; index++) {
       const match = findLongestMatch(tokens, index);
       if (match === undefined || match.endIndex <= phrase.nameIndex) continue;

@@ -1,8 +1,9 @@
-import { findPredicateSubject, findVerbSubject, skipBackward, skipLeadingAdverbs } from './findSubject';
+import { findPredicateSubject } from './findSubjectPhrase';
+import { findVerbSubject, skipLeadingAdverbs } from './findVerbSubject';
 import { hasPlanCue, hasPlanPredicateAt } from '../classifying/detectPlan';
-import { hasDirectObject } from '../tagging/verbContext';
+import { hasDirectObject } from '../tokens/directObjects';
 import { isCraftVerb } from '../tokens/lexicon';
-import { hasTag, hasWord, isFiniteVerb, type Token } from '../tokens/token';
+import { hasTag, hasWord, isFiniteVerb, skipBackward, type Token } from '../tokens/token';
 import { FUTURE_TIMES } from '../vocabulary/planCues';
 import { PROBLEM_NOUNS } from '../vocabulary/problemCues';
 import {
@@ -18,35 +19,35 @@ const MAX_CONTEXT_LENGTH = 24;
 const MAX_FRAGMENT_LENGTH = 4;
 
 /** True for "glued" in "got the legs glued", and for "cut" in "the boards I cut yesterday". */
-function isEmbeddedVerb(clause: readonly Token[], rest: readonly Token[]): boolean {
-  if (!hasTag(rest[0], 'pastVerb') || hasDirectObject(rest, 0)) return false;
-  if (hasTag(rest[1], 'number', 'noun') && !hasWord(rest[0], 'done')) return false;
+function isEmbeddedVerb(clause: readonly Token[], lookahead: readonly Token[]): boolean {
+  if (!hasTag(lookahead[0], 'pastVerb') || hasDirectObject(lookahead, 0)) return false;
+  if (hasTag(lookahead[1], 'number', 'noun') && !hasWord(lookahead[0], 'done')) return false;
   if (hasTag(clause.at(-1), 'subjectPronoun')) {
-    return hasTag(clause.at(-2), 'noun') && (rest[1] === undefined || hasTag(rest[1], 'time', 'auxiliary'));
+    return hasTag(clause.at(-2), 'noun') && (lookahead[1] === undefined || hasTag(lookahead[1], 'time', 'auxiliary'));
   }
-  if (clause.some((token) => token.word === 'there') && !isCraftVerb(rest[0])) return true;
+  if (clause.some((token) => token.word === 'there') && !isCraftVerb(lookahead[0])) return true;
   const lastVerb = clause.findLast((token) => hasTag(token, 'baseVerb', 'pastVerb', 'presentVerb', 'participle'));
-  const isResultative = isCraftVerb(rest[0]) && !hasWord(rest[0], 'used');
+  const isResultative = isCraftVerb(lookahead[0]) && !hasWord(lookahead[0], 'used');
   return isResultative && CAUSATIVE_VERBS.hasToken(lastVerb);
 }
 
-/** True if `rest` starts a noun phrase that nothing in `clause` governs: "sprayed the door | a few runs". */
-function startsFreePhrase(clause: readonly Token[], rest: readonly Token[]): boolean {
+/** True if `lookahead` starts a noun phrase that nothing in `clause` governs: "sprayed the door | a few runs". */
+function startsFreePhrase(clause: readonly Token[], lookahead: readonly Token[]): boolean {
   const previousIndex = skipBackward(clause, clause.length, 'adverb') - 1;
   const previous = clause[previousIndex];
-  if (ADVERBIAL_NOUN_PHRASES.matchesAt(rest, 0) || previousIndex < 1) return false;
+  if (ADVERBIAL_NOUN_PHRASES.matchesAt(lookahead, 0) || previousIndex < 1) return false;
   // "Gave it a coat" has two objects.
   if (hasWord(clause[previousIndex - 1], 'gave', 'give', 'given', 'took', 'cost')) return false;
 
   const isAfterAdverb = previousIndex < clause.length - 1;
   const isAfterPhrase = hasTag(previous, 'noun', 'pronoun', 'time') || (hasTag(previous, 'adjective') && isAfterAdverb);
-  if (hasTag(rest[0], 'determiner') || MEASURE_OPENERS.matchesAt(rest, 0)) {
+  if (hasTag(lookahead[0], 'determiner') || MEASURE_OPENERS.matchesAt(lookahead, 0)) {
     return isAfterPhrase || (hasTag(previous, 'adjective') && !hasTag(clause[previousIndex - 1], 'determiner'));
   }
-  if (hasTag(rest[0], 'adjective')) {
-    return isAfterPhrase && PROBLEM_NOUNS.matchesAnywhere(rest.slice(1, MAX_FRAGMENT_LENGTH));
+  if (hasTag(lookahead[0], 'adjective')) {
+    return isAfterPhrase && PROBLEM_NOUNS.matchesAnywhere(lookahead.slice(1, MAX_FRAGMENT_LENGTH));
   }
-  if (!hasTag(rest[0], 'noun') || hasTag(clause.at(-1), 'noun')) return false;
+  if (!hasTag(lookahead[0], 'noun') || hasTag(clause.at(-1), 'noun')) return false;
   return isAfterPhrase || (hasTag(previous, 'adjective') && hasWord(clause[previousIndex - 1], 'bit', 'too', 'still'));
 }
 
@@ -60,27 +61,27 @@ function findOpenerBoundary(clause: readonly Token[]): number {
 }
 
 /** Handles "tomorrow" and "next", which open a clause ("tomorrow I paint") or end one ("second coat tomorrow"). */
-function findFutureTimeBoundary(clause: readonly Token[], rest: readonly Token[]): number {
+function findFutureTimeBoundary(clause: readonly Token[], lookahead: readonly Token[]): number {
   if (hasTag(clause.at(-1), 'auxiliary', 'time') || hasWord(clause.at(-1), 'for', 'until', 'till', 'by')) return 0;
-  const next = rest[FUTURE_TIMES.getMatchLength(rest, 0)];
+  const next = lookahead[FUTURE_TIMES.getMatchLength(lookahead, 0)];
   if (hasPlanCue(clause) || hasTag(clause[0], 'baseVerb')) return 0;
   if (hasTag(next, 'subjectPronoun', 'pronoun', 'baseVerb', 'auxiliary', 'gerund')) return clause.length;
   if (!clause.some(isFiniteVerb) || (next === undefined && !hasTag(clause.at(-1), 'noun', 'gerund'))) return 0;
   return next === undefined ? findPredicateSubject(clause) : clause.length;
 }
 
-/** Returns the index in `clause` at which the clause of `rest[0]` starts: 0 if `clause` continues. */
-function findBoundary(clause: readonly Token[], rest: readonly Token[]): number {
-  const [token] = rest;
-  if (CLAUSE_OPENERS.matchesAt(rest, 0)) return findOpenerBoundary(clause);
-  if (hasTag(token, 'time') && FUTURE_TIMES.matchesAt(rest, 0)) return findFutureTimeBoundary(clause, rest);
-  if (hasPlanPredicateAt(rest, 0)) {
+/** Returns the index in `clause` at which the clause of `lookahead[0]` starts: 0 if `clause` continues. */
+function findBoundary(clause: readonly Token[], lookahead: readonly Token[]): number {
+  const [token] = lookahead;
+  if (CLAUSE_OPENERS.matchesAt(lookahead, 0)) return findOpenerBoundary(clause);
+  if (hasTag(token, 'time') && FUTURE_TIMES.matchesAt(lookahead, 0)) return findFutureTimeBoundary(clause, lookahead);
+  if (hasPlanPredicateAt(lookahead, 0)) {
     const isNewPredicate = clause.some(isFiniteVerb) && hasTag(clause.at(-1), 'noun', 'gerund', 'determiner');
     return isNewPredicate && !hasPlanCue(clause) ? findPredicateSubject(clause) : 0;
   }
-  if (startsFreePhrase(clause, rest)) return clause.length;
-  if (!(isFiniteVerb(token) || hasTag(token, 'baseVerb')) || isEmbeddedVerb(clause, rest)) return 0;
-  return findVerbSubject(clause, rest);
+  if (startsFreePhrase(clause, lookahead)) return clause.length;
+  if (!(isFiniteVerb(token) || hasTag(token, 'baseVerb')) || isEmbeddedVerb(clause, lookahead)) return 0;
+  return findVerbSubject(clause, lookahead);
 }
 
 /** False if `tokens` only lead into what follows: "and then today", "I noticed that". */

@@ -5,7 +5,7 @@ import { MATERIALS } from '../vocabulary/materials';
 import { WORKPIECE_PARTS } from '../vocabulary/nonMaterials';
 import { BEHAVIOR_VERBS, INFINITIVE_MARKERS, UNAMBIGUOUS_VERBS } from '../vocabulary/taggingCues';
 
-function isThingName(token: Token): boolean {
+function isKnownNoun(token: Token): boolean {
   return MATERIALS.hasToken(token) || WORKPIECE_PARTS.hasToken(token);
 }
 
@@ -14,7 +14,7 @@ function opensCommand({ token, next, afterNext, hasObject }: VerbContext): boole
   if (hasObject) return true;
   if (hasTag(next, 'particle')) return !isFiniteVerb(afterNext);
   if (hasWord(next, 'over', 'in') && hasWord(afterNext, 'it', 'them', 'that', 'those')) return true;
-  if (isThingName(token) || isFiniteVerb(next) || hasTag(next, 'noun', 'baseVerb') || hasWord(next, 'of')) return false;
+  if (isKnownNoun(token) || isFiniteVerb(next) || hasTag(next, 'noun', 'baseVerb') || hasWord(next, 'of')) return false;
   return isCraftVerb(token) || hasTag(next, 'number');
 }
 
@@ -25,7 +25,7 @@ function opensRunOnCommand(context: VerbContext): boolean {
     hasWord(next, 'it', 'them', 'those') ||
     (hasWord(next, 'that') && hasTag(afterNext, 'preposition', 'particle', 'time'));
   if (hasObject && isBeforePronoun) return true;
-  if (isThingName(token) || hasTag(context.previous, 'determiner', 'preposition', 'number')) return false;
+  if (isKnownNoun(token) || hasTag(context.previous, 'determiner', 'preposition', 'number')) return false;
   return (hasObject && hasWord(next, 'the')) || (isCraftVerb(token) && hasWord(next, 'once', 'when'));
 }
 

@@ -1,5 +1,4 @@
-import { hasDirectObject } from './verbContext';
-import { takesObject } from '../splitting/findSubject';
+import { hasDirectObject, takesObject } from '../tokens/directObjects';
 import { isCraftVerb, isInLexicon } from '../tokens/lexicon';
 import {
   getNextToken,
@@ -44,11 +43,11 @@ function isPresentVerb(tokens: readonly Token[], index: number): boolean {
 function resolveOpeningTag(tokens: readonly Token[], index: number, token: Token): Tag {
   const next = getNextToken(tokens, index);
   const afterNext = getNextToken(tokens, index + 1);
-  const isThingName = MATERIALS.hasToken(token) || COLORS.hasToken(token);
+  const isKnownNoun = MATERIALS.hasToken(token) || COLORS.hasToken(token);
   const isBeforeCraftVerb =
     hasTag(next, 'pastVerb') && (isCraftVerb(next) || (!isInLexicon(next) && !DAMAGE_VERBS.hasToken(next)));
-  if (isBeforeCraftVerb && !isThingName && hasTag(afterNext, 'determiner', 'number', 'pronoun')) return 'adverb';
-  if (isThingName || !hasDirectObject(tokens, index)) return token.tag;
+  if (isBeforeCraftVerb && !isKnownNoun && hasTag(afterNext, 'determiner', 'number', 'pronoun')) return 'adverb';
+  if (isKnownNoun || !hasDirectObject(tokens, index)) return token.tag;
   if (hasWord(next, 'it', 'them') || (hasTag(next, 'pronoun') && hasTag(afterNext, 'particle'))) {
     return isFiniteVerb(afterNext) ? token.tag : 'baseVerb';
   }
@@ -72,6 +71,6 @@ export function resolveOpenClassTag(tokens: readonly Token[], index: number, tok
   if (token.tag !== 'noun') return token.tag;
   if (hasWord(previous, 'i', 'we')) return 'pastVerb';
 
-  const isThingName = [MATERIALS, COLORS, BRANDS, PROBLEM_NOUNS].some((nouns) => nouns.matchesAt(tokens, index));
-  return !isThingName && ADJECTIVE_INTRODUCERS.matchesEnd(precedingTokens) ? 'adjective' : 'noun';
+  const isKnownNoun = [MATERIALS, COLORS, BRANDS, PROBLEM_NOUNS].some((nouns) => nouns.matchesAt(tokens, index));
+  return !isKnownNoun && ADJECTIVE_INTRODUCERS.matchesEnd(precedingTokens) ? 'adjective' : 'noun';
 }

@@ -63,3 +63,10 @@ export function getPreviousToken(tokens: readonly Token[], index: number): Token
 export function getNextToken(tokens: readonly Token[], index: number): Token | undefined {
   return tokens[index]?.punctuation === 'none' ? tokens[index + 1] : undefined;
 }
+
+/** Returns the start of the run of tokens with one of `tags` that ends before `endIndex`. */
+export function skipBackward(tokens: readonly Token[], endIndex: number, ...tags: Tag[]): number {
+  let index = endIndex;
+  while (hasTag(tokens[index - 1], ...tags)) index--;
+  return index;
+}

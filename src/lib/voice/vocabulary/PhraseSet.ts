@@ -105,6 +105,7 @@ export class PhraseSet {
     return this.getEndMatchLength(tokens) > 0;
   }
 
+  /** True if `token` matches a phrase on its own, whatever its neighbors are. */
   hasToken(token: Token | undefined): boolean {
     return token !== undefined && this.matchesAt([token], 0);
   }

@@ -15,12 +15,10 @@ export const EXCLUDING_CONTEXTS = new PhraseSet(`
 `);
 
 /** First words of a name that mark it as a stage of the work or as something already on the workpiece. */
-export const WORKPIECE_MODIFIERS = new PhraseSet(
-  `
+export const WORKPIECE_MODIFIERS = new PhraseSet(`
   old, original, existing, excess, broken, rotten, rusty, worn, dead, cracked, blown, loose, wrong, first, second,
   third, fourth, final, bare,
-`,
-);
+`);
 
 /** Verbs whose "with", "in" or "from" introduces a material rather than a tool. */
 export const APPLYING_VERBS = new PhraseSet(`

@@ -33,7 +33,7 @@ const WOOD = `
 const METALS_AND_PLASTICS = `
   steel, stainless, cast|angle|wrought iron, aluminium, aluminum, brass, copper, bronze, pewter, nickel, zinc, titanium,
   silver, sterling, argentium, gold, lead came, sheet metal, flat|round|square bar, bar|round stock, box section, rebar,
-  tubing, wire, solder, flux, borax, argon, propane, foil, mesh, photo-etch, liver of sulfur|sulphur, plastic, styrene,
+  tubing, wire, solder, flux, argon, propane, foil, mesh, photo-etch, liver of sulfur|sulphur, plastic, styrene,
   polystyrene, plasticard, perspex, plexiglass, polycarbonate, acetate, pvc, delrin, nylon, kydex, filament, pla, petg,
   abs, asa, tpu, foam, foamboard, depron, eva, xps, thermoplastic, rubber, neoprene, vinyl, fiberglass, fibreglass,
   carbon fiber|fibre, chopped strand mat, film, heat-shrink,
@@ -56,9 +56,9 @@ const TEXTILES = `
 const PAPER_CLAY_AND_GLASS = `
   paper+, card, card-stock, cardboard, grey-board, book-board, book-cloth, mull, vellum, tissue, lino, linoleum, clay,
   stoneware, earthenware, porcelain, terracotta, grog, glaze+, underglaze+, slip, engobe, oxide, celadon, tenmoku,
-  shino, luster, lustre, glass, stained glass, frit, soy, paraffin, fragrance, lye, sodium hydroxide, butter, shea,
+  shino, luster, lustre, glass, stained glass, frit+, soy, paraffin, fragrance, lye, sodium hydroxide, butter, shea,
   tallow, lard, glycerin, distilled water, endpaper+, headband+, washi, newsprint, mountboard, matboard, foamcore,
-  acetate, tesserae, smalti, millefiori, stringer+, wadding, kaolin, feldspar, rutile, frits, sodium lactate,
+  tesserae, smalti, millefiori, stringer+, kaolin, feldspar, rutile, sodium lactate,
   essential oil+, botanicals, oatmeal, lavender, honey, goat milk, stearin, vybar, colourant, colorant,
 `;
 

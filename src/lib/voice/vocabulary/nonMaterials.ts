@@ -19,7 +19,7 @@ export const TOOLS = new PhraseSet(`
   makita, dewalt, cricut, bernina, janome, ender, prusa, bambu, felt tip+, pen+, sharpie,
 `);
 
-/** Parts of a workpiece and finished things, which are worked on rather than used up. */
+/** Parts of a workpiece and finished products, which are worked on rather than used up. */
 export const WORKPIECE_PARTS = new PhraseSet(`
   top+, bottom+, side+, front+, back+, end+, edge+, corner+, face+, middle, center, centre, inside, outside, underside,
   surface+, part+, piece+, section+, half, halves, base+, body, frame+, panel+, lid+, door+, drawer+, shelf, shelves,

@@ -5,7 +5,7 @@ export const NEGATIONS = new PhraseSet(`
 `);
 
 /** Phrases that contain a negation or a problem word but report no problem. */
-export const HARMLESS_PHRASES = new PhraseSet(`
+export const FALSE_PROBLEM_CUES = new PhraseSet(`
   not too|so|half|that|look? bad|shabby, not get|do|have? much|long, not a lot, not a big deal,
   not <adverb>? need|matter|mind|care|bother*|worried|notice|tell, not have to, not take long,
   not even? see|feel it|the, not be happier, not wait|believe|complain, not perfect but, never done|tried|used|made,

@@ -98,7 +98,7 @@ export const DISCOVERY_VERBS = new PhraseSet(`
 `);
 
 /** Weak cues, which mark a statement about a thing as a problem unless it also reports success. */
-export const COMPLAINT_HINTS = new PhraseSet(`
+export const WEAK_PROBLEM_CUES = new PhraseSet(`
   still, barely, hardly, slightly, somewhere, somehow, a little|bit|touch|tad|hair, kind|sort of, way, only,
   so|very|really|rather|quite tight|hot|thin|thick|dark|slow|heavy|low|high, there is|are|was|were,
   is|has|have|are gone, can <adverb>? see|feel|hear, should be, instead of, supposed|meant to, every time, something,

@@ -33,11 +33,9 @@ export const UNAMBIGUOUS_VERBS = new PhraseSet(`
 `);
 
 /** Verbs whose past form is also their base form. */
-export const INVARIANT_VERBS = new PhraseSet(
-  `
+export const INVARIANT_VERBS = new PhraseSet(`
   cut, recut, put, set, reset, cast, fit, refit, knit, reknit, let, split, spread, read, hit, dryfit, testfit, crosscut,
-`,
-);
+`);
 
 /** Past forms that are also nouns. */
 export const NOUN_LIKE_PAST_FORMS = new PhraseSet(
