@@ -1,7 +1,6 @@
 import { parseLanguageTag } from './rankLocales';
-import { removePlanPrefix } from './removePlanPrefix';
 import { splitNotes } from '../../domain/notes';
-import { createMaterialItem, createTextItem, type VoiceItemFields } from '../../domain/voiceItems';
+import { createTextItem, type VoiceItemFields } from '../../domain/voiceItems';
 
 interface ParsedTranscript {
   items: VoiceItemFields[];
@@ -28,24 +27,8 @@ export async function parseTranscript(
 ): Promise<ParsedTranscript> {
   if (!canClassifyLanguage(languageTag)) return parseAsWork(transcript);
 
-  const [{ classifyTranscript }, { findSpokenDurationSec }, { isEnglish }, { tokenizeText }] = await Promise.all([
-    import('../voice/classifyTranscript'),
-    import('../voice/findSpokenDuration'),
-    import('../voice/isEnglish'),
-    import('../voice/tokenize'),
-  ]);
+  const { parseEnglishTranscript } = await import('./parseEnglishTranscript');
+  const result = parseEnglishTranscript(transcript, knownMaterialNames);
   // Typed text need not be in the language of languageTag.
-  if (!isEnglish(tokenizeText(transcript))) return parseAsWork(transcript);
-
-  const { work, materials, issues, nextSteps } = classifyTranscript(transcript, knownMaterialNames);
-  return {
-    items: [
-      ...work.map((text) => createTextItem('work', text)),
-      ...materials.map(({ name, quantity, unit }) => createMaterialItem({ materialName: name, quantity, unit })),
-      ...issues.map((text) => createTextItem('issues', text)),
-      ...nextSteps.map((text) => createTextItem('nextSteps', removePlanPrefix(text))),
-    ],
-    durationSec: findSpokenDurationSec(transcript),
-    isEnglish: true,
-  };
+  return result === null ? parseAsWork(transcript) : { ...result, isEnglish: true };
 }
