@@ -12,10 +12,10 @@ export interface VoiceCase {
   };
 }
 
-export type CaseSetName = 'reference' | 'tuning' | 'held-out';
+export const CASE_SET_NAMES = ['held-out', 'tuning', 'reference'] as const;
 
 /** The path is relative to the project root, because benchmarks run from a bundle in another directory. */
-export function readCases(setName: CaseSetName): VoiceCase[] {
+export function readCases(setName: (typeof CASE_SET_NAMES)[number]): VoiceCase[] {
   const lines = readFileSync(`tests/voice-cases/${setName}.jsonl`, 'utf8').trim().split('\n');
   return lines.map((line) => JSON.parse(line) as VoiceCase);
 }

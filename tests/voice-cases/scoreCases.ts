@@ -29,12 +29,19 @@ export function scoreCases(cases: VoiceCase[]) {
     getPassRate(({ expected, actual }) =>
       actual[list].map((item) => expected[list].some((phrase) => includesText(item, phrase))),
     );
+  const workRecall = getRecall('work');
+  const issueRecall = getRecall('issues');
+  const nextStepRecall = getRecall('nextSteps');
   const materialRecall = getPassRate(({ expected, actual }) =>
     expected.materials.map(({ name }) => findMaterial(actual.materials, name) !== undefined),
   );
 
   return {
-    meanRecall: (getRecall('work') + getRecall('issues') + getRecall('nextSteps') + materialRecall) / 4,
+    meanRecall: (workRecall + issueRecall + nextStepRecall + materialRecall) / 4,
+    workRecall,
+    issueRecall,
+    nextStepRecall,
+    materialRecall,
     materialPrecision: getPassRate(({ expected, actual }) =>
       actual.materials.map((material) => expected.materials.some(({ name }) => includesText(material.name, name))),
     ),

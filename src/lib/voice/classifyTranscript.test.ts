@@ -34,6 +34,12 @@ describe('work', () => {
     "Clamped it so it won't slip",
     'Toned the canvas with burnt sienna',
     'Saturday morning in the garage',
+    'The stringing is much better',
+    'The leak is fixed',
+    'It only took one coat',
+    'The amp powers on',
+    'Fitted an ER 32 collet',
+    'Charged the 5 Ah battery',
   ])('includes %j', (transcript) => {
     expect(classifyText(transcript).work).toEqual([transcript]);
   });
@@ -58,6 +64,11 @@ describe('issues', () => {
     'Out of solder',
     'The only issue is the hinge placement',
     'I should have primed it',
+    'The lid ended up twisted',
+    'The glaze looks so muddy',
+    'It wouldnt close',
+    'The leak is not fixed',
+    "The hum hasn't gone",
   ])('includes %j', (transcript) => {
     expect(classifyText(transcript).issues).toEqual([transcript]);
   });
@@ -97,6 +108,10 @@ describe('next steps', () => {
     });
   });
 
+  it('starts a command at a verb with the prefix "un"', () => {
+    expect(classifyText('sprayed the stripes unmask and varnish tomorrow').work).toEqual(['Sprayed the stripes']);
+  });
+
   it('keeps the spoken order', () => {
     expect(classifyText('sand the lid then fit the hinges').nextSteps).toEqual(['Sand the lid', 'Fit the hinges']);
   });
@@ -111,6 +126,13 @@ describe('display text', () => {
   ])('formats %j as %j', (transcript, expected) => {
     expect(classifyText(transcript).work).toEqual([expected]);
   });
+
+  it.each(['Sanded the top.Glued the legs', 'Sanded the top,glued the legs'])(
+    'starts an item at the unspaced punctuation of %j',
+    (transcript) => {
+      expect(classifyText(transcript).work).toEqual(['Sanded the top', 'Glued the legs']);
+    },
+  );
 
   it('starts an item at each line of typed text', () => {
     expect(classifyText('- front panel\n- back panel').work).toEqual(['Front panel', 'Back panel']);

@@ -10,7 +10,11 @@ it.each([
   ['that took me 90 minutes', 5400],
   ['a couple of hours', 7200],
   ['an hour twenty', 4800],
+  ['an hour and 15', 4500],
   ['half an hour', 1800],
+  ['a half-hour of sanding', 1800],
+  ['a two-hour session', 7200],
+  ['a 45-minute session', 2700],
   ['1h 30min', 5400],
 ])('reads %j as %d seconds', (transcript, expected) => {
   expect(findSpokenDurationSec(transcript)).toBe(expected);
@@ -25,6 +29,9 @@ it.each([
   'gave it ten minutes between coats',
   'the print took six hours',
   'used five minute epoxy',
+  'glued it with 5-minute epoxy',
+  'skimmed it with 45 minute joint compound',
+  'started a 6-hour print',
   'started two hours ago',
   'misread the pattern and lost two hours',
   "tomorrow I'll do another two hours",

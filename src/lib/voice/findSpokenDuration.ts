@@ -13,6 +13,7 @@ import {
   WAITING_CUES,
   WORKING_CUES,
 } from './vocabulary/durationCues';
+import { MATERIALS } from './vocabulary/materials';
 import { TIME_UNITS } from './vocabulary/units';
 import { MAX_DURATION_SEC } from '../../domain/limits';
 
@@ -25,13 +26,14 @@ interface SpokenDuration {
   scope: (typeof SCOPES)[number];
 }
 
-/** Reads "ninety minutes", "an hour and a half" or "an hour twenty". */
+/** Reads "ninety minutes", "an hour and a half", "an hour twenty" or "an hour and 15". */
 function readDuration(tokens: readonly Token[], index: number): { durationSec: number; endIndex: number } | null {
   const amount = readAmount(tokens, index, TIME_UNITS);
   if (amount === null || amount.unit === null) return null;
   if (amount.unit === 'minute') return { durationSec: amount.value * 60, endIndex: amount.endIndex };
 
-  const minutes = getNextToken(tokens, amount.endIndex - 1) === undefined ? null : readNumber(tokens, amount.endIndex);
+  const next = getNextToken(tokens, amount.endIndex - 1);
+  const minutes = next === undefined ? null : readNumber(tokens, amount.endIndex + (next.word === 'and' ? 1 : 0));
   const hasBareMinutes =
     minutes !== null &&
     minutes.value % 5 === 0 &&
@@ -44,6 +46,8 @@ function readDuration(tokens: readonly Token[], index: number): { durationSec: n
 
 /** True if the duration between `startIndex` and `endIndex` is time that the speaker worked. */
 function isWorkingTime(clause: ClassifiedClause, startIndex: number, endIndex: number, isWaiting: boolean): boolean {
+  // "20 minute mud" is the name of a product.
+  if (hasWord(clause.body[endIndex - 1], 'minute') && MATERIALS.matchesAt(clause.body, endIndex)) return false;
   const prefix = clause.body
     .slice(Math.max(0, startIndex - CONTEXT_LENGTH - 1), startIndex)
     .filter(

@@ -1,6 +1,7 @@
 import { getDefaultTag } from './tokens/lexicon';
 import { removeFillers } from './tokens/removeFillers';
-import type { Punctuation, Token } from './tokens/token';
+import { hasTag, type Punctuation, type Token } from './tokens/token';
+import { TIME_UNITS } from './vocabulary/units';
 
 const WORDS_BY_CONTRACTION = new Map(
   Object.entries({ nt: 'not', ll: 'will', ve: 'have', re: 'are', m: 'am', d: 'would', s: 'is' }),
@@ -9,8 +10,11 @@ const WORDS_BY_NEGATED_STEM = new Map(Object.entries({ wo: 'will', ca: 'can', ai
 
 const CONTRACTION = /^(?!let['’]s)([a-z-]{1,30}?)(n['’]t|['’](?:ll|ve|re|m|d|s))\W{0,4}$/i;
 /** Typed text often omits the apostrophe: "didnt", "ive". */
-const UNMARKED_CONTRACTION = /^((?:do|does|did|is|are|was|has|have|could|wo|ca)(?=nt)|i(?=m|ve))(nt|m|ve)\W{0,4}$/i;
-const ABBREVIATION = /^(approx|oz|lbs?|ft|yds?|tsp|tbsp|e\.g|i\.e|vs|dr|mr|st)\.$/i;
+const UNMARKED_CONTRACTION =
+  /^((?:do|does|did|is|are|was|were|has|have|had|could|should|would|wo|ca)(?=nt)|i(?=m|ve)|(?:that|there)(?=s))(nt|m|ve|s)\W{0,4}$/i;
+const ABBREVIATION = /^(approx|fl|sq|oz|lbs?|ft|yds?|tsp|tbsp|e\.g|i\.e|vs|dr|mr|st)\.$/i;
+/** Punctuation that ends a word although no space follows it: "the top,glued", "the top.Glued". */
+const UNSPACED_PUNCTUATION = /[—…]|[a-z](?:[,;!?](?=[A-Za-z])|\.(?=[A-Z]))/g;
 const PUNCTUATION_ONLY = /^[-–—•*.,;:!?…]+$/;
 /** The repetition counts are bounded so that a long run of punctuation is matched in linear time. */
 const EDGE_PUNCTUATION = /^["'“‘([]{1,4}|["'”’)\].,;:!?…–—]{1,8}$/g;
@@ -25,6 +29,7 @@ function getPunctuation(text: string): Punctuation {
 
 function normalizeWord(text: string): string {
   if (text === '&') return 'and';
+  if (text === 'w/') return 'with';
   return text.toLowerCase().normalize('NFD').replace(EDGE_PUNCTUATION, '').replace(IGNORED_CHARACTERS, '');
 }
 
@@ -32,7 +37,7 @@ function createToken(text: string, word: string, isAttached = false): Token {
   return { text, word, tag: getDefaultTag(word), punctuation: getPunctuation(text), isAttached };
 }
 
-/** Returns one token for `text`, or one for each part of a contraction or a hyphenated number. */
+/** Returns one token for `text`, or one for each part of "isn't", "twenty-five" or "half-hour". */
 function createTokens(text: string): Token[] {
   const [, stem, suffix] = CONTRACTION.exec(text) ?? UNMARKED_CONTRACTION.exec(text) ?? [];
   if (stem !== undefined && suffix !== undefined) {
@@ -42,15 +47,16 @@ function createTokens(text: string): Token[] {
     ];
   }
 
-  const [, ...parts] = /^([a-z]+-)([a-z]+\W?)$/i.exec(text) ?? [];
+  const [, ...parts] = /^(\w+-)([a-z]+\W?)$/i.exec(text) ?? [];
   const partTokens = parts.map((part, index) => createToken(part, normalizeWord(part), index > 0));
-  const isHyphenatedNumber = partTokens.length > 0 && partTokens.every(({ tag }) => tag === 'number');
-  return isHyphenatedNumber ? partTokens : [createToken(text, normalizeWord(text))];
+  const isNumeric =
+    hasTag(partTokens[0], 'number') && partTokens.every(({ tag, word }) => tag === 'number' || TIME_UNITS.has(word));
+  return isNumeric ? partTokens : [createToken(text, normalizeWord(text))];
 }
 
 function tokenizeLine(line: string): Token[] {
   const tokens: Token[] = [];
-  for (const text of line.replace(/[—…]/g, '$& ').match(/\S+/g) ?? []) {
+  for (const text of line.replace(UNSPACED_PUNCTUATION, '$& ').match(/\S+/g) ?? []) {
     const previousToken = tokens.at(-1);
     if (!PUNCTUATION_ONLY.test(text)) tokens.push(...createTokens(text));
     else if (previousToken?.punctuation === 'none') {

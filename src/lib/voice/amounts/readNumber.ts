@@ -13,10 +13,15 @@ function getContinuation(tokens: readonly Token[], index: number): string {
   return getNextToken(tokens, index - 1)?.word ?? '';
 }
 
+/** Reads the two forms that `parseQuantity` rejects as ambiguous the English way: "1,250" is 1250, "1.250" is 1.25. */
+export function parseNumeral(text: string): number | null {
+  return /^[1-9]\d{0,2}[.,]\d{3}$/.test(text) ? Number(text.replace(',', '')) : parseQuantity(text);
+}
+
 /** Reads digits, or a number word below 100: "1.5", "seven", "sixty three". */
 function readSimpleNumber(tokens: readonly Token[], index: number): NumberMatch | null {
   const word = tokens[index]?.word ?? '';
-  const value = /^[\d.¼-¾⅐-⅞]/.test(word) ? parseQuantity(word.replace(/,(?=\d{3})/g, '')) : CARDINALS.get(word);
+  const value = /^[\d.¼-¾⅐-⅞]/.test(word) ? parseNumeral(word) : CARDINALS.get(word);
   if (value === undefined || value === null) return null;
 
   const nextValue = CARDINALS.get(getContinuation(tokens, index + 1)) ?? Infinity;
@@ -70,6 +75,11 @@ function readDecimalPart(tokens: readonly Token[], index: number): NumberMatch |
   return digits === '' ? null : { value: Number(`0.${digits}`), endIndex };
 }
 
+/** Rounds the sum, so that 0.1 and 0.2 give 0.3. */
+export function addQuantities(left: number, right: number): number {
+  return Number((left + right).toFixed(6));
+}
+
 /** Extends `number` by a following "and a half", "1/2" or "point five". */
 export function addFractionalPart(tokens: readonly Token[], number: NumberMatch): NumberMatch {
   const nextWord = getContinuation(tokens, number.endIndex);
@@ -79,7 +89,7 @@ export function addFractionalPart(tokens: readonly Token[], number: NumberMatch)
   else if (/^[\d¼-¾⅐-⅞]/.test(nextWord)) fraction = readFraction(tokens, number.endIndex);
   // "Two eggs and half a cup" names a second amount.
   if (fraction === null || hasWord(tokens[number.endIndex + 1], 'half')) return number;
-  return { value: Number((number.value + fraction.value).toFixed(6)), endIndex: fraction.endIndex };
+  return { value: addQuantities(number.value, fraction.value), endIndex: fraction.endIndex };
 }
 
 /** Reads the spoken or written number that starts at `index`. */

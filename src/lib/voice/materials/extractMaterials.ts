@@ -3,9 +3,11 @@ import { isMaterial } from './isMaterial';
 import { createKnownNameFinder, type KnownNameFinder } from './knownNames';
 import { getPhraseRole, type PhraseRole, USAGE_ROLES } from './phraseRole';
 import { getMaterialKey } from '../../../domain/materials';
+import { addQuantities } from '../amounts/readNumber';
 import type { Item } from '../classifying/mergeClauses';
 import { formatTokens } from '../tokens/formatTokens';
 import { getPreviousToken, hasTag, hasWord, type Token } from '../tokens/token';
+import { MEANS_PREPOSITIONS } from '../vocabulary/materialCues';
 import { MATERIALS } from '../vocabulary/materials';
 import { WORKPIECE_PARTS } from '../vocabulary/nonMaterials';
 
@@ -50,7 +52,7 @@ function mergeMentions(mentions: readonly SpokenMaterial[]): SpokenMaterial[] {
     );
     if (material === undefined) materialsByKey.set(key, [...materials, { ...mention }]);
     else if (mention.quantity !== null) {
-      material.quantity = (material.quantity ?? 0) + mention.quantity;
+      material.quantity = addQuantities(material.quantity ?? 0, mention.quantity);
       material.unit = mention.unit;
     }
   }
@@ -64,7 +66,12 @@ function attachAmount(material: SpokenMaterial | undefined, { amount }: NounPhra
   material.unit = amount.unit;
 }
 
-function findMentions(item: Item, findKnownName: KnownNameFinder): SpokenMaterial[] {
+/** An amount that `item` states without a material ("it used 140 g") is set on `previousMention`. */
+function findMentions(
+  item: Item,
+  findKnownName: KnownNameFinder,
+  previousMention: SpokenMaterial | undefined,
+): SpokenMaterial[] {
   const { tokens } = item;
   const phrases = findNounPhrases(tokens);
   const mentions: SpokenMaterial[] = [];
@@ -82,7 +89,10 @@ function findMentions(item: Item, findKnownName: KnownNameFinder): SpokenMateria
     );
     const name = tokens.slice(phrase.nameIndex, phrase.endIndex);
     if (name.length === 0) {
-      if (!hasTag(getPreviousToken(tokens, phrase.startIndex), 'pastVerb')) attachAmount(mentions.at(-1), phrase);
+      const governor = getPreviousToken(tokens, phrase.startIndex);
+      const isUsedAmount = role === 'used' && !MEANS_PREPOSITIONS.hasToken(governor);
+      if (isUsedAmount) attachAmount(mentions.at(-1) ?? previousMention, phrase);
+      else if (!hasTag(governor, 'pastVerb')) attachAmount(mentions.at(-1), phrase);
       return;
     }
 
@@ -92,7 +102,7 @@ function findMentions(item: Item, findKnownName: KnownNameFinder): SpokenMateria
     if (!isMaterial({ item, phrase, name, role, followsMaterial, isKnownName: knownName !== undefined })) return;
     lastMaterialIndex = index;
     mentions.push({
-      name: knownName?.name ?? formatTokens(trimName(name)),
+      name: knownName?.name ?? formatTokens(trimName(name)).replace(/[()[\]]/g, ''),
       quantity: phrase.amount?.value ?? null,
       unit: phrase.amount?.unit ?? null,
     });
@@ -103,6 +113,9 @@ function findMentions(item: Item, findKnownName: KnownNameFinder): SpokenMateria
 /** Returns the materials that were used, in spoken order. A material that is only planned is not included. */
 export function extractMaterials(items: readonly Item[], knownMaterialNames: readonly string[]): SpokenMaterial[] {
   const findKnownName = createKnownNameFinder(knownMaterialNames);
-  const pastItems = items.filter(({ category }) => category !== 'nextSteps');
-  return mergeMentions(pastItems.flatMap((item) => findMentions(item, findKnownName)));
+  const mentionsByItem: SpokenMaterial[][] = [];
+  for (const item of items.filter(({ category }) => category !== 'nextSteps')) {
+    mentionsByItem.push(findMentions(item, findKnownName, mentionsByItem.at(-1)?.at(-1)));
+  }
+  return mergeMentions(mentionsByItem.flat());
 }

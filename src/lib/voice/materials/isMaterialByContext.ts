@@ -71,7 +71,8 @@ export function isMaterialByContext(candidate: MaterialCandidate): boolean {
   const unit = phrase.amount?.unit ?? 'piece';
   if (role === 'subject' && !phrase.isMeasured) return false;
   if (lacksArticle(candidate) && isSizedStock(candidate)) return true;
-  if (hasWord(name[0], 'new') && (role === 'added' || (role === 'free' && !phrase.isDefinite))) return true;
+  if (hasWord(name[0], 'new') && (role === 'used' || role === 'added' || (role === 'free' && !phrase.isDefinite)))
+    return true;
   if (WORKPIECE_PARTS.matchesEnd(name)) {
     return BULK_UNITS.includes(unit) || (role === 'used' && hasProperName(candidate));
   }

@@ -12,16 +12,19 @@ import {
   CLAUSE_OPENERS,
   MEASURE_OPENERS,
   REPORTING_PHRASES,
+  SPEAKER_PREDICATES,
 } from '../vocabulary/splittingCues';
+import { LINKING_VERBS } from '../vocabulary/taggingCues';
 
 /** Bounds the look-behind of every rule, which keeps splitting linear in the transcript length. */
 const MAX_CONTEXT_LENGTH = 24;
 const MAX_FRAGMENT_LENGTH = 4;
 
-/** True for "glued" in "got the legs glued", and for "cut" in "the boards I cut yesterday". */
+/** True for the last verb of "got the legs glued", "came out warped" and "the boards I cut yesterday". */
 function isEmbeddedVerb(clause: readonly Token[], lookahead: readonly Token[]): boolean {
   if (!hasTag(lookahead[0], 'pastVerb') || hasDirectObject(lookahead, 0)) return false;
   if (hasTag(lookahead[1], 'number', 'noun') && !hasWord(lookahead[0], 'done')) return false;
+  if (LINKING_VERBS.matchesEnd(clause.slice(-2)) && !SPEAKER_PREDICATES.matchesAt(lookahead, 0)) return true;
   if (hasTag(clause.at(-1), 'subjectPronoun')) {
     return hasTag(clause.at(-2), 'noun') && (lookahead[1] === undefined || hasTag(lookahead[1], 'time', 'auxiliary'));
   }

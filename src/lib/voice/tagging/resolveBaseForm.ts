@@ -5,6 +5,9 @@ import { MATERIALS } from '../vocabulary/materials';
 import { WORKPIECE_PARTS } from '../vocabulary/nonMaterials';
 import { BEHAVIOR_VERBS, INFINITIVE_MARKERS, UNAMBIGUOUS_VERBS } from '../vocabulary/taggingCues';
 
+/** "Reglue" and "unmold" are never nouns, but "undercoat" can be. */
+const VERB_ONLY_PREFIX = /^(re|un(?!der))/;
+
 function isKnownNoun(token: Token): boolean {
   return MATERIALS.hasToken(token) || WORKPIECE_PARTS.hasToken(token);
 }
@@ -39,7 +42,7 @@ export function resolveBaseForm(context: VerbContext): Tag {
   if (hasTag(previous, 'noun') && isPlural(previous) && BEHAVIOR_VERBS.hasToken(token) && !hasObject) {
     return 'presentVerb';
   }
-  if (UNAMBIGUOUS_VERBS.hasToken(token) || (token.word.startsWith('re') && isCraftVerb(token))) return 'baseVerb';
+  if (UNAMBIGUOUS_VERBS.hasToken(token) || (VERB_ONLY_PREFIX.test(token.word) && isCraftVerb(token))) return 'baseVerb';
 
   const isClauseStart =
     previous === undefined || hasTag(previous, 'conjunction', 'time', 'auxiliary') || context.isAfterAdverb;

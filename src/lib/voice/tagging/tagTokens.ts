@@ -1,12 +1,19 @@
 import { resolveOpenClassTag } from './resolveOpenClassTag';
 import { resolveVerbTag } from './resolveVerbTag';
+import { hasDirectObject } from '../tokens/directObjects';
 import { getDefaultTag, isCraftVerb } from '../tokens/lexicon';
 import { getNextToken, getPreviousToken, hasTag, hasWord, isProperName, type Tag, type Token } from '../tokens/token';
 import { MATERIALS } from '../vocabulary/materials';
 import { TOOLS } from '../vocabulary/nonMaterials';
 import { PhraseSet } from '../vocabulary/PhraseSet';
 import { COLORS } from '../vocabulary/productNames';
-import { ADVERB_PHRASES, NUMBER_PHRASES, PREPOSITION_PHRASES, TIME_PHRASES } from '../vocabulary/taggingCues';
+import {
+  ADVERB_PHRASES,
+  LINKING_VERBS,
+  NUMBER_PHRASES,
+  PREPOSITION_PHRASES,
+  TIME_PHRASES,
+} from '../vocabulary/taggingCues';
 
 const PHRASE_TAGS: [PhraseSet, Tag][] = [
   [MATERIALS, 'noun'],
@@ -35,7 +42,10 @@ function getPhraseTags(tokens: readonly Token[], index: number): Tag[] {
   const word = `${tokens[index]?.word}${nextToken.word}`;
   const isCompoundVerb = isCraftVerb({ word }) && getDefaultTag(word) === nextToken.tag;
   if (!isCompoundVerb) return [];
-  return isAfterModifier ? ['noun', 'noun'] : ['adverb'];
+  // "Rod and super glue" names a material, and "super glue the rod" is a command.
+  const isMaterialName =
+    MATERIALS.hasToken(nextToken) && !hasDirectObject(tokens, index + 1) && !hasWord(previous, 'to');
+  return isAfterModifier || isMaterialName ? ['noun', 'noun'] : ['adverb'];
 }
 
 /** Resolves the common words that belong to several classes. Returns `undefined` for any other word. */
@@ -67,7 +77,9 @@ function resolveAmbiguousWord(token: Token, previous: Token | undefined, next: T
         ? 'adjective'
         : undefined;
     case 'so':
-      return hasTag(previous, 'auxiliary') ? 'adverb' : undefined;
+      return hasTag(previous, 'auxiliary') || (LINKING_VERBS.hasToken(previous) && hasTag(next, 'adjective', 'noun'))
+        ? 'adverb'
+        : undefined;
     default:
       return undefined;
   }

@@ -45,7 +45,7 @@ function findEntry(word: string): LexiconEntry | undefined {
 }
 
 function guessTag(word: string): Tag {
-  if (/^[\d.,/¼-¾⅐-⅞-]+$/.test(word)) return 'number';
+  if (/^[$£€]?[\d.,/¼-¾⅐-⅞-]+$/.test(word)) return 'number';
   if (/..[^e]ed$/.test(word)) return 'pastVerb';
   if (/[aeiouy].{1,3}ing$/.test(word)) return 'gerund';
   return /...ly$/.test(word) ? 'adverb' : 'noun';

@@ -13,6 +13,7 @@ it.each([
   ['to go $', 'to go home', 0],
   ['tear-out', 'tear out', 2],
   ['tear-out', 'Tear-out', 1],
+  ['wd-40', 'WD-40', 1],
   ['glue, glue stick', 'glue stick', 2],
   ['glue stick', 'glue, stick', 0],
 ])('matches %j against %j for %d tokens', (source, text, expected) => {

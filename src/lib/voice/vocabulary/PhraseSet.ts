@@ -61,7 +61,8 @@ export class PhraseSet {
     for (const entry of source.split(',')) {
       const phrase = entry.trim();
       if (phrase.includes('-')) this.addPhrase(phrase.replace(/-/g, ' '));
-      if (phrase !== '') this.addPhrase(phrase.replace(/-/g, ''));
+      // As in `Token.word`, a hyphen is kept only before a digit: "wd-40".
+      if (phrase !== '') this.addPhrase(phrase.replace(/-(?!\d)/g, ''));
     }
   }
 

@@ -14,10 +14,12 @@ export const FALSE_PROBLEM_CUES = new PhraseSet(`
   keep+|kept going|working, problem solved, stopped <gerund>, stopped for|there|at, rough cut|turned|shape*|sand*|out,
   loose tenon+, dead flat|straight|square|on|level|true|center|centre,
   came off <adverb>? clean|cleanly|easily|nicely|fine, off the needles|loom, wrong side+ together|facing,
-  hum|buzz|noise|wobble|gap+|leak|rattle|seam+|scratch+|play|stringing|mark+|line+ is|are|has|have <adverb>? gone,
+  hum|buzz|noise|wobble|gap+|leak|rattle|seam+|scratch+|play|stringing|mark+|line+ is|are|has|have
+    now|all|finally|completely|totally|mostly|nearly|almost? gone,
   dropped the sump|engine|gearbox|tank|oil|feed|temperature|speed|hem|neckline, leak|smoke|drop|burn|stress test*,
   right way $, gap filling|filler, slip stitch*|cast*|trail*, scratch built|build*, drip edge|tray|line,
-  crackle glaze|medium|paint|paste, chipping fluid|medium, battle damage,
+  crackle glaze|medium|paint|paste, chipping fluid|medium, battle damage, only needed|took,
+  <noun>|<gerund> is|are|has|have much|now|all|finally? better|improved|fixed|solved,
 `);
 
 export const SUCCESS_CUES = new PhraseSet(`
@@ -25,7 +27,7 @@ export const SUCCESS_CUES = new PhraseSet(`
   excellent, fantastic, okay, ok, alright, well, better, best, happy, pleased, love*, clean, cleanly, smooth, smoothly,
   crisp, neat, solid, snug, flush, square, straight, level, true, even, evenly, flat, easy, easily, spot on, bang on,
   a treat|dream|charm, first time|try|go, done, finished, complete, sorted, fixed, worth it, works, worked, fits, holds,
-  held, helped, survived, there $, luckily, thankfully, will do, properly, quiet,
+  held, helped, survived, there $, luckily, thankfully, will do, properly, quiet, power*|boot*|light*|lit|fires up|on,
 `);
 
 /** Verbs that report no problem when a workpiece is their subject. */

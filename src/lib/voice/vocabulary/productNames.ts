@@ -16,8 +16,8 @@ export const BRANDS = new PhraseSet(`
   esun, sunlu, hatchbox, overture, siraya, kester, worbla, plasti-dip, flexbond, kwik seal, liquitex,
   winsor and? newton, daniel smith, gamblin, gamsol, liquin, arches, speedball, shimano, sram, castrol, wd-40, wd40,
   wd forty, miracle gro, leadbelcher, wraithbone, abaddon, macragge, mephiston, retributor, reikland, zandri, rakarth,
-  speedpaint, wonderboard, hardiebacker, schluter, kerdi, proseal, alodine, cerakote, por fifteen, por-15, deft,
-  tru-oil, odies, howard, renaissance wax, e6000, gutterman, wonder under, heat n bond, steam a seam, kreinik,
+  speedpaint, wonderboard, hardiebacker, schluter, kerdi, proseal, alodine, cerakote, por fifteen, por-15, por15,
+  deft, tru-oil, odies, howard, renaissance wax, e6000, gutterman, wonder under, heat n bond, steam a seam, kreinik,
   anchor <number>, paintbox, lopi, lettlopi, jamiesons, elegoo, anycubic, ez line, kadee+, nichicon, wima, neutrik,
 `);
 

@@ -76,3 +76,8 @@ export const ADJECTIVE_INTRODUCERS = new PhraseSet(`
 export const SINGULAR_SUBJECTS = new PhraseSet(`
   the|my|one|this|that <adjective>? <noun>? <noun>|one
 `);
+
+/** Verbs whose complement describes their subject: "looks so muddy", "came out warped". */
+export const LINKING_VERBS = new PhraseSet(
+  'look*, feel*, felt, seem*, sound*, get*, got, came|come*|turned out, end* up',
+);
