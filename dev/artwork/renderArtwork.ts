@@ -1,13 +1,13 @@
 // Renders the app icons and the demo pictures. Run from the repository root:
 //   npx tsx dev/artwork/renderArtwork.ts [name pattern]
 import { chromium, type Page } from '@playwright/test';
-import { existsSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { APP_ICONS } from './appIcons';
+import { findChromium } from '../findChromium';
 import { drawScene, type Scene } from './rendering/drawScene';
 import { MUG_SCENES } from './scenes/mugScenes';
 import { PEDAL_SCENES } from './scenes/pedalScenes';
@@ -21,14 +21,6 @@ const JPEG_QUALITY = 60;
 const RENDER_TIMEOUT_MS = 180_000;
 
 const SCENES = { ...SPITFIRE_SCENES, ...TABLE_SCENES, ...SCARF_SCENES, ...MUG_SCENES, ...PEDAL_SCENES };
-
-/** Returns undefined when no system Chromium exists, which selects Playwright's own build. */
-function findChromiumPath(): string | undefined {
-  const candidatePaths = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map((directory) => path.join(directory, 'chromium'));
-  return process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
-}
 
 async function renderIcon(page: Page, { name, size, markup }: (typeof APP_ICONS)[number]): Promise<void> {
   await page.setViewportSize({ width: size, height: size });
@@ -48,18 +40,18 @@ async function renderPicture(page: Page, name: string, scene: Scene): Promise<vo
 
 async function renderArtwork(namePattern: RegExp): Promise<void> {
   const jobs = [
-    ...APP_ICONS.map((icon) => ({ name: icon.name, render: (page: Page) => renderIcon(page, icon) })),
+    ...APP_ICONS.map((icon) => ({ name: icon.name, renderImage: (page: Page) => renderIcon(page, icon) })),
     ...Object.entries(SCENES).map(([name, scene]) => ({
       name,
-      render: (page: Page) => renderPicture(page, name, scene),
+      renderImage: (page: Page) => renderPicture(page, name, scene),
     })),
   ];
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const job of jobs.filter(({ name }) => namePattern.test(name))) {
       const page = await browser.newPage();
       page.setDefaultTimeout(RENDER_TIMEOUT_MS);
-      await job.render(page);
+      await job.renderImage(page);
       await page.close();
       console.log(`Rendered ${job.name}`);
     }

@@ -3,8 +3,12 @@ import type { System } from '../../src/services/System';
 
 let backListeners: (() => void)[] = [];
 
+function handleKeyDown(event: KeyboardEvent): void {
+  if (event.key === 'Escape') backListeners.at(-1)?.();
+}
+
 // Captures the event, because a focused text field stops its propagation.
-window.addEventListener('keydown', (event) => event.key === 'Escape' && backListeners.at(-1)?.(), { capture: true });
+window.addEventListener('keydown', handleKeyDown, { capture: true });
 
 /** Escape stands in for Android's back button, and sharing downloads the file. */
 export const browserSystem: System = {

@@ -9,7 +9,7 @@ import {
 import type { RecordSet } from '../../src/domain/records';
 import { HOUR_MS, SECOND_MS } from '../../src/domain/time';
 
-export interface JournalOptions {
+interface JournalOptions {
   seed: number;
   /** The number of sessions in each project. Every session has three photos. */
   sessionCounts: readonly number[];
@@ -81,10 +81,10 @@ export function generateJournal({
   endTime = Date.UTC(2027, 0, 7, 19),
 }: JournalOptions): Required<RecordSet> {
   const getRandom = createRandom(seed);
-  const getInteger = (limit: number) => Math.floor(getRandom() * limit);
-  const pickWord = (words: string[]) => words[getInteger(words.length)];
-  const createId = () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => getInteger(16).toString(16));
-  const createSentence = () => `${pickWord(VERBS)} the ${pickWord(PARTS)} ${pickWord(DETAILS)}.`;
+  const getRandomInteger = (limit: number) => Math.floor(getRandom() * limit);
+  const getRandomItem = (items: string[]) => items[getRandomInteger(items.length)];
+  const createId = () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => getRandomInteger(16).toString(16));
+  const createSentence = () => `${getRandomItem(VERBS)} the ${getRandomItem(PARTS)} ${getRandomItem(DETAILS)}.`;
   const createItems = <Item>(length: number, createItem: (index: number) => Item) =>
     Array.from({ length }, (_, index) => createItem(index));
   const createBase = () => ({ id: createId(), updatedAt: endTime });
@@ -92,7 +92,7 @@ export function generateJournal({
   const projects = sessionCounts.map((sessionCount, index) =>
     createProject({
       ...createBase(),
-      title: `${pickWord(MATERIALS)} build ${index + 1}`,
+      title: `${getRandomItem(MATERIALS)} build ${index + 1}`,
       status: index < 3 ? 'active' : 'archived',
       createdAt: endTime - (index * 200 + sessionCount * 41) * HOUR_MS,
     }),
@@ -100,14 +100,14 @@ export function generateJournal({
   const sessions = projects.flatMap(({ id: projectId }, projectIndex) =>
     createItems(sessionCounts[projectIndex] ?? 0, (index) => {
       const startedAt = endTime - (projectIndex * 200 + index * 41) * HOUR_MS;
-      const durationSec = 600 + getInteger(7200);
+      const durationSec = 600 + getRandomInteger(7200);
       const timing = { startedAt, durationSec, endedAt: startedAt + durationSec * SECOND_MS, utcOffsetMin: 0 };
       return createSession({
         ...createBase(),
         ...timing,
         projectId,
         state: 'saved',
-        notes: createItems(1 + getInteger(6), createSentence).join('\n'),
+        notes: createItems(1 + getRandomInteger(6), createSentence).join('\n'),
       });
     }),
   );
@@ -128,20 +128,20 @@ export function generateJournal({
       ),
     ),
     materialUses: sessions.flatMap(({ id: sessionId }) =>
-      createItems(getInteger(5), () =>
+      createItems(getRandomInteger(5), () =>
         createMaterialUse({
           ...createBase(),
           sessionId,
-          materialName: `${pickWord(MATERIALS)} ${getInteger(60)}`,
-          quantity: 1 + getInteger(20),
+          materialName: `${getRandomItem(MATERIALS)} ${getRandomInteger(60)}`,
+          quantity: 1 + getRandomInteger(20),
           unit: 'ml',
         }),
       ),
     ),
     issues: sessions.flatMap(({ id: sessionId }) =>
-      createItems(getInteger(2), () => {
+      createItems(getRandomInteger(2), () => {
         const resolution = getRandom() < 0.9 ? { status: 'resolved' as const, resolvedAt: endTime } : {};
-        return createIssue({ ...createBase(), sessionId, text: `Gap at the ${pickWord(PARTS)}`, ...resolution });
+        return createIssue({ ...createBase(), sessionId, text: `Gap at the ${getRandomItem(PARTS)}`, ...resolution });
       }),
     ),
     nextSteps: projects.flatMap(({ id: projectId }, projectIndex) =>
@@ -149,7 +149,7 @@ export function generateJournal({
         createNextStep({
           ...createBase(),
           projectId,
-          text: `Finish the ${pickWord(PARTS)}`,
+          text: `Finish the ${getRandomItem(PARTS)}`,
           done: index > 0,
           createdAt: endTime - index * HOUR_MS,
         }),

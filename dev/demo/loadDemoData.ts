@@ -25,7 +25,8 @@ async function importPhotos({ services }: AppStores, sessionId: string, demoSess
       const asset = await Asset.fromModule(assetId).downloadAsync();
       const size = { width: Number(asset.width), height: Number(asset.height) };
       const photo = createPhoto({ id: services.createId(), sessionId, caption, order, ...size });
-      await services.documentFiles.moveFile(asset.localUri ?? asset.uri, photo.localUri);
+      // expo-asset downloads an asset once for each launch, so its file must stay in the cache.
+      await services.documentFiles.copyFile(asset.localUri ?? asset.uri, photo.localUri);
       return photo;
     }),
   );

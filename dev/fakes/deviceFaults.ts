@@ -8,9 +8,9 @@ type FaultableServices = Pick<Services, 'keyValueStorage' | 'imageEncoder' | 'ph
 export function createDeviceFaults({ keyValueStorage, imageEncoder, photoPicker }: FaultableServices) {
   const state = createStore(() => ({ isDiskFull: false, isCameraDenied: false }));
 
-  async function writeToDisk<Result>(write: () => Promise<Result>): Promise<Result> {
+  async function writeToDisk<Result>(writeData: () => Promise<Result>): Promise<Result> {
     if (state.getState().isDiskFull) throw new Error('ENOSPC: no space left on device');
-    return write();
+    return writeData();
   }
 
   const services: FaultableServices = {

@@ -25,7 +25,8 @@ interface FakeBillingState {
 function createEntitlement(tier: Tier, plan: PlanId = 'yearly'): Entitlement {
   const checkedAt = Date.now();
   if (tier === 'free') return { ...FREE_ENTITLEMENT, checkedAt };
-  const expiresAt = checkedAt + { trial: TRIAL_DAY_COUNT, paid: PERIOD_DAY_COUNTS[plan], lapsed: -1 }[tier] * DAY_MS;
+  const remainingDayCounts = { trial: TRIAL_DAY_COUNT, paid: PERIOD_DAY_COUNTS[plan], lapsed: -1 };
+  const expiresAt = checkedAt + remainingDayCounts[tier] * DAY_MS;
   const trialEndsAt = tier === 'trial' ? expiresAt : null;
   return { plan, active: tier !== 'lapsed', trialEndsAt, expiresAt, checkedAt };
 }

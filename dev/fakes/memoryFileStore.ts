@@ -3,15 +3,16 @@ import type { FileStore } from '../../src/services/FileStore';
 
 const FREE_BYTE_COUNT = 64e9;
 
+export function readMemoryFile(files: ReadonlyMap<string, Uint8Array>, uri: string): Uint8Array {
+  const bytes = files.get(uri);
+  if (bytes === undefined) throw new Error(`No file at URI "${uri}"`);
+  return bytes;
+}
+
 /** `files` holds the contents of a whole disk by URI, so stores that share it can move files between them. */
 export function createMemoryFileStore(files: Map<string, Uint8Array>, rootUri: string): FileStore {
   const getUri = (path: string) => `${rootUri}/${path}`;
-
-  function readFile(uri: string): Uint8Array {
-    const bytes = files.get(uri);
-    if (bytes === undefined) throw new Error(`No file at URI "${uri}"`);
-    return bytes;
-  }
+  const readFile = (uri: string) => readMemoryFile(files, uri);
 
   return {
     getUri,

@@ -11,8 +11,9 @@ export function createMemoryStorage(initialValues: Iterable<[string, string]> = 
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
     async multiSet(entries) {
       const oversizedKey = entries.find(([, value]) => value.length > MAX_VALUE_LENGTH)?.[0];
-      if (oversizedKey !== undefined)
+      if (oversizedKey !== undefined) {
         throw new RangeError(`Value of "${oversizedKey}" exceeds ${MAX_VALUE_LENGTH} characters`);
+      }
       for (const [key, value] of entries) values.set(key, value);
     },
     async multiRemove(keys) {

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BillingSection } from './BillingSection';
+import { DataSection } from './DataSection';
+import { DeviceSection } from './DeviceSection';
 import { SyncSection } from './SyncSection';
 import { VoiceSection } from './VoiceSection';
 import { WidgetSection } from './WidgetSection';
@@ -13,8 +15,6 @@ import { useStores } from '../../src/hooks/useStores';
 import type { AppStores } from '../../src/store/appStores';
 import { loadDemoData } from '../demo/loadDemoData';
 import type { DevFakes } from '../devServices';
-import { DataSection } from './DataSection';
-import { DeviceSection } from './DeviceSection';
 
 /** The global `benchnote`, through which browser tests and the JavaScript console arrange state. */
 export interface DevHandle {

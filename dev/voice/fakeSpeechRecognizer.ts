@@ -48,10 +48,12 @@ function playSegments({ mode, segments }: FakeSpeechState, listener: Recognition
   let isStopRequested = false;
 
   function playTick(): void {
-    if (tickCount++ === 0) listener.onStart();
+    if (tickCount === 0) listener.onStart();
+    tickCount++;
     listener.onLevel(mode === 'silence' ? 0 : getSpeechLevel(tickCount));
     if (isStopRequested) listener.onResult({ text: interimText, isFinal: true });
-    if (isStopRequested || (mode === 'interrupted' && pendingResults[0]?.isFinal !== false)) {
+    const isSegmentEnd = pendingResults[0]?.isFinal ?? true;
+    if (isStopRequested || (mode === 'interrupted' && isSegmentEnd)) {
       clearInterval(intervalId);
       return listener.onEnd(null);
     }
@@ -63,7 +65,12 @@ function playSegments({ mode, segments }: FakeSpeechState, listener: Recognition
   }
 
   const intervalId = setInterval(playTick, TICK_INTERVAL_MS);
-  return { stop: () => void (isStopRequested = true), abort: () => clearInterval(intervalId) };
+  return {
+    stop() {
+      isStopRequested = true;
+    },
+    abort: () => clearInterval(intervalId),
+  };
 }
 
 /** Plays a transcript word by word. It never opens a microphone. */

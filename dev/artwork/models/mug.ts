@@ -55,7 +55,7 @@ export function createMug(texture: Texture): Model {
 export const WHEEL_HEIGHT = 22;
 
 export function createPotteryWheel(): Model {
-  const slipRings: Texture = ([x, y]) =>
+  const slipTexture: Texture = ([x, y]) =>
     lerpVectors(
       toRgb('#B9BEC4'),
       toRgb(CLAY.wet),
@@ -68,7 +68,7 @@ export function createPotteryWheel(): Model {
     [164, 0, 10],
     [120, 0, 2],
   ]);
-  return setGloss([...createCylinder(125, 0, WHEEL_HEIGHT, slipRings), ...revolveCurve(splashPan, '#3F7391')], 0.3);
+  return setGloss([...createCylinder(125, 0, WHEEL_HEIGHT, slipTexture), ...revolveCurve(splashPan, '#3F7391')], 0.3);
 }
 
 export function createSponge(): Model {

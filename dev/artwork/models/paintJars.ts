@@ -3,14 +3,14 @@ import { revolvePolyline } from '../rendering/primitives';
 import { type Model, setGloss, type Texture, transformModel } from '../rendering/surface';
 
 function createPaintJar(color: string): Model {
-  const label: Texture = ([x, y, z]) => {
+  const labelTexture: Texture = ([x, y, z]) => {
     if (z < 4 || z > 17) return color;
     if (z > 14) return '#22252E';
     if (y < 0 && Math.hypot(x + 5, z - 9) < 2.8) return color;
     const isText = y < 0 && x > 0 && ((Math.abs(z - 10.6) < 0.8 && x < 8) || (Math.abs(z - 7.6) < 0.4 && x < 6));
     return isText ? '#3A3D46' : '#FAF7EE';
   };
-  const lid: Texture = ([, , z], u) => (z < 31 && (u * 40) % 1 < 0.3 ? '#111216' : '#33353C');
+  const lidTexture: Texture = ([, , z], u) => (z < 31 && (u * 40) % 1 < 0.3 ? '#111216' : '#33353C');
   return setGloss(
     [
       ...revolvePolyline(
@@ -20,7 +20,7 @@ function createPaintJar(color: string): Model {
           [12, 20],
           [9.5, 23],
         ],
-        label,
+        labelTexture,
       ),
       ...revolvePolyline(
         [
@@ -29,7 +29,7 @@ function createPaintJar(color: string): Model {
           [10.5, 32],
           [8, 32],
         ],
-        lid,
+        lidTexture,
       ),
       ...revolvePolyline(
         [

@@ -14,25 +14,25 @@ const SWITCH_POSITION: Vector = [0, -32, ENCLOSURE_HEIGHT];
 const LED_POSITION: Vector = [0, 14, ENCLOSURE_HEIGHT];
 
 export function createResistor(seed: number, leadLength: number): Model {
-  const bands: Texture = ([x]) =>
+  const bandTexture: Texture = ([x]) =>
     Math.abs(x) < 2.4 && (x + 2.4) % 1.3 < 0.65
       ? getCyclicItem(BAND_COLORS, seed + Math.floor((x + 2.4) / 1.3))
       : '#E2C592';
   return [
-    ...createCapsule([-2.4, 0, 1.4], [2.4, 0, 1.4], 1.4, bands),
+    ...createCapsule([-2.4, 0, 1.4], [2.4, 0, 1.4], 1.4, bandTexture),
     ...createCapsule([-leadLength, 0, 1], [leadLength, 0, 1], 0.35, STEEL),
   ];
 }
 
 /** The capacitors and transistors, in their positions on the circuit board. */
 export function createTallComponents(): Model {
-  const sleeve: Texture = ([x, y, z]) => {
+  const sleeveTexture: Texture = ([x, y, z]) => {
     if (z > 10.9 && Math.hypot(x, y) < 2.6) return STEEL;
     return x > 2.9 ? '#DDE3EA' : '#2850A8';
   };
   return setGloss(
     [
-      ...[-18, 18].flatMap((x) => transformModel(createCylinder(3.4, 0, 11, sleeve), [x, 10, 0])),
+      ...[-18, 18].flatMap((x) => transformModel(createCylinder(3.4, 0, 11, sleeveTexture), [x, 10, 0])),
       ...[-6, 6].flatMap((x) =>
         transformModel([...createCylinder(4.3, 0, 1.4, STEEL), ...createCylinder(3.7, 1.4, 7, STEEL)], [x, 9, 0]),
       ),
@@ -104,13 +104,13 @@ export function createDrilledEnclosure(): Model {
 }
 
 export function createPedal(): Model {
-  const sunburst: Texture = ([x, y, z]) => {
+  const sunburstTexture: Texture = ([x, y, z]) => {
     if (z < ENCLOSURE_HEIGHT - 0.1 || Math.abs(x) > 25 || y < -50 || y > 20) return '#E8642C';
     if (Math.hypot(x, y + 32) < 14) return '#F6C445';
     return Math.sin(Math.atan2(x, y + 32) * 14) > 0 ? '#F8EBCB' : '#E8642C';
   };
-  const knobCap: Texture = ([x, y]) => (Math.abs(x) < 0.7 && y > 1 ? '#FFFFFF' : BLACK_PLASTIC);
-  const knob = [...createCylinder(10.5, 0, 4, BLACK_PLASTIC), ...createCylinder(8, 4, 15, knobCap)];
+  const knobCapTexture: Texture = ([x, y]) => (Math.abs(x) < 0.7 && y > 1 ? '#FFFFFF' : BLACK_PLASTIC);
+  const knob = [...createCylinder(10.5, 0, 4, BLACK_PLASTIC), ...createCylinder(8, 4, 15, knobCapTexture)];
   const footswitch = [
     ...createCylinder(8.5, 0, 2.5, STEEL),
     ...createCylinder(5.5, 2.5, 9, '#8A919B'),
@@ -123,7 +123,7 @@ export function createPedal(): Model {
     ...createEllipsoid(LED_POSITION, [2.8, 2.8, 4], '#FF2E2E'),
     ...[-1, 1].flatMap((side) => transformModel(jack, [31 * side, 0, 15], { pitch: -90 * side })),
   ];
-  return [...createEnclosure(sunburst), ...setGloss(hardware, 0.6)];
+  return [...createEnclosure(sunburstTexture), ...setGloss(hardware, 0.6)];
 }
 
 /** A plug in the pedal's right-hand jack, with its cable. */

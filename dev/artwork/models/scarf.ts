@@ -68,13 +68,13 @@ export function createScarf(rowCount: number): Model {
 }
 
 export function createYarnBall(color: string, x: number, y: number, radius: number): Model {
-  const pliedYarn: Texture = (_point, u, v) =>
+  const yarnTexture: Texture = (_point, u, v) =>
     multiplyVector(toRgb(color), 0.97 + 0.07 * Math.sin((u * 40 + v * 2) * TAU));
   const windings = createRange(4).flatMap((layer) => {
     const band = createRange(9).flatMap((index) => {
       const offset = (index - 4) * 4.3;
       const ringRadius = Math.sqrt((radius - 2 - layer * 1.8) ** 2 - offset ** 2);
-      return transformModel(createTorus(ringRadius, 2.2, pliedYarn), [0, 0, offset]);
+      return transformModel(createTorus(ringRadius, 2.2, yarnTexture), [0, 0, offset]);
     });
     return transformModel(band, [x, y, radius], { roll: 62 + layer * 21, yaw: x + layer * 58 });
   });

@@ -105,8 +105,8 @@ export function createFuselage(stage: number): Model {
 
 /** The propeller axis is z. */
 export function createPropeller(isPainted: boolean): Model {
-  const paintedBlade: Texture = ([x]) => (x > 1.46 ? PAINT.yellow : PAINT.black);
-  const blade = createEllipsoid([0.88, 0, 0], [0.76, 0.135, 0.035], isPainted ? paintedBlade : PAINT.plastic);
+  const bladeTexture: Texture = ([x]) => (x > 1.46 ? PAINT.yellow : PAINT.black);
+  const blade = createEllipsoid([0.88, 0, 0], [0.76, 0.135, 0.035], isPainted ? bladeTexture : PAINT.plastic);
   return [
     ...createRange(4).flatMap((index) => transformModel(blade, [0, 0, 0.18], { roll: 25, yaw: 35 + index * 90 })),
     ...revolveCurve(

@@ -39,22 +39,22 @@ export function createCockpit(isPainted: boolean): Model {
   const green = isPainted ? PAINT.cockpit : PAINT.plastic;
   const brown = selectTexture('#8A4630');
   const black = selectTexture(PAINT.black);
-  const dials: Texture = ([x, y]) => {
+  const dialTexture: Texture = ([x, y]) => {
     const dialRadius = Math.hypot(x - 2 * Math.round(x / 2), y - 2 * Math.round(y / 2));
     return x > -1 && Math.hypot(Math.round(x / 2), Math.round(y / 2)) < 2.1 && Math.abs(dialRadius - 0.65) < 0.1
       ? PAINT.white
       : PAINT.black;
   };
-  const perforatedFrame: Texture = ([x, y], u) => {
+  const frameTexture: Texture = ([x, y], u) => {
     const isHole = Math.hypot(Math.hypot(x, y) - 5, (((u * 18) % 1) - 0.5) * 1.75) < 0.36;
     return isHole ? '#39443F' : green;
   };
-  const frame = mapPoints(createTorus(5, 0.9, perforatedFrame), ([x, y, z]) => [x * 1.45, y, z * 0.5]);
+  const frame = mapPoints(createTorus(5, 0.9, frameTexture), ([x, y, z]) => [x * 1.45, y, z * 0.5]);
 
   return [
     ...createBox([0, 0, 0], [23, 7, 1], green),
     ...[-11, -6, 8].flatMap((x) => transformModel(frame, [x, 0, 8.4], { pitch: 90 })),
-    ...transformModel(createCylinder(4.9, 0, 0.7, selectTexture(dials)), [7.6, 0, 10.6], { pitch: 90 }),
+    ...transformModel(createCylinder(4.9, 0, 0.7, selectTexture(dialTexture)), [7.6, 0, 10.6], { pitch: 90 }),
     ...createBox([-2, 0, 2.4], [5.6, 5.6, 0.8], brown),
     ...createEllipsoid([-4.8, 0, 7], [0.7, 3.1, 4.8], brown),
     ...createEllipsoid([-5.2, 0, 13.4], [0.7, 1.3, 1.3], black),

@@ -10,7 +10,7 @@ import {
 } from '../rendering/primitives';
 import { createSurface, type Model, setGloss, type Texture, toRgb, transformModel } from '../rendering/surface';
 
-export type Finish = 'bare' | 'oiled';
+type Finish = 'bare' | 'oiled';
 
 const LEG_LENGTH = 450;
 const BRASS = '#D9B25A';
@@ -19,13 +19,13 @@ const BRASS = '#D9B25A';
 function createWalnutTexture(finish: Finish, seed: number): Texture {
   const [darkColor, lightColor] = finish === 'oiled' ? ['#41241A', '#935C36'] : ['#634838', '#A5866B'];
   return ([x, y, z]) => {
-    const across = y + z * 0.8 + seed * 300;
-    const figure = getNoise(x / 330 + seed, across / 70);
-    const ring = (figure * 9 + across / 26 + 1000) % 1;
+    const crossGrainOffset = y + z * 0.8 + seed * 300;
+    const figure = getNoise(x / 330 + seed, crossGrainOffset / 70);
+    const ring = (figure * 9 + crossGrainOffset / 26 + 1000) % 1;
     return lerpVectors(
       toRgb(darkColor),
       toRgb(lightColor),
-      0.34 * ring + 0.36 * figure + 0.3 * getNoise(x / 45, across / 2.2),
+      0.34 * ring + 0.36 * figure + 0.3 * getNoise(x / 45, crossGrainOffset / 2.2),
     );
   };
 }
@@ -133,11 +133,11 @@ export function createChisel(): Model {
 }
 
 export function createOilTin(): Model {
-  const label: Texture = ([x, y, z]) => {
+  const labelTexture: Texture = ([x, y, z]) => {
     if (z < 8 || z > 82) return STEEL;
     return y < 0 && Math.hypot(x, (z - 45) * 1.3) < 28 ? '#F2E6C4' : '#1F5C4A';
   };
-  return setGloss([...createCylinder(42, 0, 90, label), ...createCylinder(15, 90, 104, '#C9412F')], 0.5);
+  return setGloss([...createCylinder(42, 0, 90, labelTexture), ...createCylinder(15, 90, 104, '#C9412F')], 0.5);
 }
 
 /** Curled shavings, scattered over a square of side `spread`. */

@@ -50,10 +50,10 @@ export function createBrush(paintColor: string): Model {
 }
 
 export function createKnife(): Model {
-  const handle: Texture = ([, , z]) => (z > 22 && z % 1.4 < 0.6 ? '#5E646C' : STEEL);
+  const handleTexture: Texture = ([, , z]) => (z > 22 && z % 1.4 < 0.6 ? '#5E646C' : STEEL);
   return setGloss(
     [
-      ...transformModel(createCylinder(3.6, -70, 42, handle), [0, 0, 3.6], { pitch: -90 }),
+      ...transformModel(createCylinder(3.6, -70, 42, handleTexture), [0, 0, 3.6], { pitch: -90 }),
       ...createSurface(
         (u, v) => [42 + u * 26, 3 - (1 - v) * 6.5 * (1 - u), 3.6],
         (_point, _u, v) => (v < 0.25 ? '#F4F6F8' : '#AAB1BA'),

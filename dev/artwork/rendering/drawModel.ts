@@ -23,7 +23,7 @@ function hasTextureEdge({ getColor }: Surface, start: Vertex, end: Vertex): bool
   return differences.some((difference) => getLength(difference) > EDGE_COLOR_DISTANCE);
 }
 
-function drawSubdividedFace(surface: Surface, start: Vertex, end: Vertex, camera: Camera, shade: Shader): string {
+function drawSubdividedFace(surface: Surface, start: Vertex, end: Vertex, camera: Camera, shader: Shader): string {
   const ratios = createRange(EDGE_SUBDIVISION_COUNT + 1).map((index) => index / EDGE_SUBDIVISION_COUNT);
   const rows = ratios.map((rowRatio) =>
     ratios.map((columnRatio) => {
@@ -34,7 +34,7 @@ function drawSubdividedFace(surface: Surface, start: Vertex, end: Vertex, camera
   );
   return getQuads(rows)
     .map((quad) => {
-      const color = shade(surface, (quad[0].u + quad[2].u) / 2, (quad[0].v + quad[2].v) / 2);
+      const color = shader(surface, (quad[0].u + quad[2].u) / 2, (quad[0].v + quad[2].v) / 2);
       return drawPolygon(
         quad.map(({ pixel }) => pixel),
         color,
@@ -43,7 +43,7 @@ function drawSubdividedFace(surface: Surface, start: Vertex, end: Vertex, camera
     .join('');
 }
 
-function drawFaces(surface: Surface, camera: Camera, shade: Shader): { depth: number; markup: string }[] {
+function drawFaces(surface: Surface, camera: Camera, shader: Shader): { depth: number; markup: string }[] {
   const isInFrame = ([x, y]: Vector) => Math.min(x, y, camera.width - x, camera.height - y) > -FRAME_MARGIN_PX;
   const rows = sampleSurface(surface, FACE_SIZE_PX * camera.mmPerPixel).map((row) =>
     row.map((vertex) => {
@@ -51,7 +51,7 @@ function drawFaces(surface: Surface, camera: Camera, shade: Shader): { depth: nu
       return {
         vertex,
         pixel: camera.projectPoint(vertex.point),
-        getColor: () => (color ??= shade(surface, vertex.u, vertex.v)),
+        getColor: () => (color ??= shader(surface, vertex.u, vertex.v)),
       };
     }),
   );
@@ -63,7 +63,7 @@ function drawFaces(surface: Surface, camera: Camera, shade: Shader): { depth: nu
     const color = lerpVectors(start.getColor(), end.getColor(), 0.5);
     const isOnEdge = hasTextureEdge(surface, start.vertex, end.vertex);
     const markup = isOnEdge
-      ? drawSubdividedFace(surface, start.vertex, end.vertex, camera, shade)
+      ? drawSubdividedFace(surface, start.vertex, end.vertex, camera, shader)
       : drawPolygon(pixels, color);
     return { depth: start.pixel[2] + end.pixel[2], markup };
   });
@@ -71,8 +71,10 @@ function drawFaces(surface: Surface, camera: Camera, shade: Shader): { depth: nu
 
 /** Returns the model as small shaded SVG polygons, sorted back to front. */
 export function drawModel(model: Model, camera: Camera): string {
-  const shade = createShader(model, camera);
-  const faces = model.flatMap((surface) => drawFaces(surface, camera, shade)).sort((a, b) => b.depth - a.depth);
+  const shader = createShader(model, camera);
+  const faces = model
+    .flatMap((surface) => drawFaces(surface, camera, shader))
+    .sort((left, right) => right.depth - left.depth);
   // The stroke closes the antialiasing gaps between adjacent polygons.
   return `<style>.model path { fill: currentColor; stroke: currentColor; stroke-width: 0.9; stroke-linejoin: bevel }</style>
     <g class="model">${faces.map(({ markup }) => markup).join('')}</g>`;

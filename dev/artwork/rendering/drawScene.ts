@@ -20,15 +20,15 @@ function drawGround(markup: string, camera: Camera): string {
   const left = Math.min(...corners.map(([x]) => x));
   const top = Math.max(...corners.map(([, y]) => y));
   const size = Math.max(...corners.flatMap(([x, y]) => [x - left, top - y]));
-  const step = size / GROUND_SIZE_PX;
+  const mmPerPixel = size / GROUND_SIZE_PX;
   const getColumn = (offset: Vector) => {
     const [x, y, depth] = multiplyVector(camera.toHomogeneous(offset), 1 / size);
     return [x, y, 0, depth];
   };
   const [cameraX, cameraY, cameraZ] = camera.position;
   const matrix = [
-    getColumn([step, 0, 0]),
-    getColumn([0, -step, 0]),
+    getColumn([mmPerPixel, 0, 0]),
+    getColumn([0, -mmPerPixel, 0]),
     [0, 0, 1, 0],
     getColumn([left - cameraX, top - cameraY, -cameraZ]),
   ];

@@ -7,7 +7,7 @@ export interface Vertex {
   point: Vector;
 }
 
-export type Quad<Corner> = [Corner, Corner, Corner, Corner];
+type Quad<Corner> = [Corner, Corner, Corner, Corner];
 
 const LENGTH_SAMPLE_COUNT = 24;
 const MIN_SEGMENT_COUNT = 4;
