@@ -25,7 +25,12 @@ function readSyncSettings(environment) {
 
 // Google sign-in needs no config plugin: it runs on Android only, and receives its client id at run time.
 module.exports = ({ config }) => {
-  const ios = { ...config.ios, appleTeamId: process.env.APPLE_TEAM_ID || config.ios.appleTeamId };
+  const ios = {
+    ...config.ios,
+    appleTeamId: process.env.APPLE_TEAM_ID || config.ios.appleTeamId,
+    // The widget's CFBundleVersion must equal the app's. EAS sets the app's, but apple-targets reads only this field.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
+  };
   const sync = readSyncSettings(process.env);
   if (sync === null) return { ...config, ios };
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import extendConfig from '../../../app.config';
 import appJson from '../../../app.json';
 import getTargetConfig from '../../../targets/widget/expo-target.config';
 import { buildJournal, buildProject } from '../../../tests/support/builders';
@@ -56,6 +57,14 @@ it('the widget target has the colors of the app', () => {
     gradientStart: PRIMARY_GRADIENT.colors[0],
     gradientEnd: PRIMARY_GRADIENT.colors[2],
   });
+});
+
+it('ios.buildNumber, which versions the widget target, is the build number from EAS', () => {
+  const environment = jest.replaceProperty(process, 'env', { EAS_BUILD_IOS_BUILD_NUMBER: '42' });
+  const { ios } = extendConfig({ config: appJson.expo });
+  environment.restore();
+
+  expect(ios.buildNumber).toBe('42');
 });
 
 describe('iosWidgetPublisher', () => {
