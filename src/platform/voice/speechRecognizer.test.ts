@@ -21,6 +21,7 @@ beforeEach(() => {
     start: jest.fn(),
     abort: jest.fn(() => nativeEvents.emit('end')),
     androidTriggerOfflineModelDownload: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
     requestMicrophonePermissionsAsync: jest.fn(async () => ({ granted: true })),
     addListener(eventName, handleEvent) {
       nativeEvents.on(eventName, handleEvent);
@@ -80,6 +81,34 @@ describe('on iOS', () => {
     await startRecognition('en-GB');
 
     expectOnDeviceStart('en-US');
+  });
+});
+
+describe('the iOS audio session', () => {
+  const DEACTIVATION_ARGS = [false, { notifyOthersOnDeactivation: true }];
+
+  it('is deactivated once when recognition ends', async () => {
+    await startRecognition();
+
+    nativeEvents.emit('end');
+    nativeEvents.emit('end');
+
+    expect(nativeModule.setAudioSessionActiveIOS.mock.calls).toEqual([DEACTIVATION_ARGS]);
+  });
+
+  it('is deactivated after an abort', async () => {
+    (await startRecognition()).abort();
+
+    expect(nativeModule.setAudioSessionActiveIOS.mock.calls).toEqual([DEACTIVATION_ARGS]);
+  });
+
+  it('can refuse deactivation without an uncaught error', async () => {
+    nativeModule.setAudioSessionActiveIOS.mockImplementation(() => {
+      throw new Error('Session deactivation failed');
+    });
+    await startRecognition();
+
+    expect(() => nativeEvents.emit('end')).not.toThrow();
   });
 });
 

@@ -49,6 +49,21 @@ function addNativeListeners({ onStart, onResult, onLevel, onEnd }: RecognitionLi
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
+/**
+ * On iOS the library activates the audio session, which pauses other apps' audio, and never deactivates it. It sends
+ * "end" once the audio engine has stopped, also after an error or an abort.
+ */
+function deactivateAudioSessionOnEnd(): void {
+  const subscription = ExpoSpeechRecognitionModule.addListener('end', () => {
+    subscription.remove();
+    try {
+      ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+    } catch {
+      // AVAudioSession throws while it is busy. Other audio then stays paused; the transcript is unaffected.
+    }
+  });
+}
+
 function startRecognition(
   { languageTag, contextualStrings }: RecognitionOptions,
   listener: RecognitionListener,
@@ -82,6 +97,7 @@ function startRecognition(
 
     status = 'running';
     removeNativeListeners = addNativeListeners({ ...listener, onEnd: endTask });
+    if (Platform.OS === 'ios') deactivateAudioSessionOnEnd();
     ExpoSpeechRecognitionModule.start({
       lang,
       contextualStrings,
