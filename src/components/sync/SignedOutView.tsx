@@ -1,20 +1,14 @@
-import AppleIcon from '@hugeicons/core-free-icons/AppleIcon';
-import GoogleIcon from '@hugeicons/core-free-icons/GoogleIcon';
+import { Suspense } from 'react';
+import { View } from 'react-native';
 
 import { SyncScopeList } from './SyncScopeList';
-import { useStores } from '../../hooks/useStores';
+import { useServices, useStores } from '../../hooks/useStores';
 import type { IdentityProviderName } from '../../services/SyncServices';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
-import type { IconData } from '../ui/Icon';
 import { Screen, ScreenFooter } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
-
-const PROVIDER_ICONS: Record<IdentityProviderName, IconData> = {
-  Apple: AppleIcon.map(([tag, attributes]) => [tag, { ...attributes, fill: 'currentColor' }]),
-  Google: GoogleIcon,
-};
 
 interface SignedOutViewProps {
   providerName: IdentityProviderName;
@@ -23,19 +17,21 @@ interface SignedOutViewProps {
 
 export function SignedOutView({ providerName, isSigningIn }: SignedOutViewProps) {
   const { syncStore } = useStores();
+  const SignInButton = useServices().signInButtons[providerName];
   return (
     <Screen
       header={<Header title="Sync" />}
       footer={
         <ScreenFooter>
-          <Button
-            label={isSigningIn ? 'Signing in…' : `Sign in with ${providerName}`}
-            variant="inverse"
-            icon={PROVIDER_ICONS[providerName]}
-            isBusy={isSigningIn}
-            className="flex-1"
-            onPress={syncStore.signIn}
-          />
+          {isSigningIn ? (
+            <Button label="Signing in…" variant="secondary" isBusy className="flex-1" />
+          ) : (
+            <View className="h-14 flex-1">
+              <Suspense>
+                <SignInButton onPress={syncStore.signIn} />
+              </Suspense>
+            </View>
+          )}
         </ScreenFooter>
       }
     >

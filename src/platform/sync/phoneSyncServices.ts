@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { createDeviceMediaStore } from './deviceMediaStore';
 import { onNetworkChange } from './onNetworkChange';
 import type { SyncSettings } from './phoneBackend';
+import { signInButtons } from './signInButtons';
 import type { SyncBackend } from '../../services/SyncBackend';
 import type { SyncProvider, SyncServices } from '../../services/SyncServices';
 import { createFileStore } from '../fileStore';
@@ -25,6 +26,7 @@ export function createPhoneSyncServices(): SyncServices {
   const settings: SyncSettings | undefined = Constants.expoConfig?.extra?.sync;
   return {
     syncProvider: settings === undefined ? null : createSyncProvider(settings),
+    signInButtons,
     mediaStore: createDeviceMediaStore(createFileStore(Paths.document)),
     onNetworkChange,
   };
