@@ -17,7 +17,7 @@ const setControls = (fields) => act(() => device.syncControls.setState(fields));
 const countDocuments = (loginName = 'alex') => device.syncServer.getJournal(`${loginName}@example.com`).documents.size;
 const getHeading = (name) => screen.getByRole('heading', { name });
 
-async function pressAndWait(buttonName) {
+async function pressButtonAndAdvanceTime(buttonName) {
   await pressButton(buttonName);
   await advanceTime(1000);
 }
@@ -36,7 +36,7 @@ async function launchAndSignIn(controls = {}) {
   device.syncControls.setState(controls);
   await launchApp(device);
   await openSyncScreen(/^Sync off/);
-  await pressAndWait('Sign in with Apple');
+  await pressButtonAndAdvanceTime('Sign in with Apple');
 }
 
 it('uploads the journal after sign-in, and shows the time', async () => {
@@ -107,7 +107,7 @@ it('names refused records, and uploads them on Retry', async () => {
     expect(screen.getByText(name)).toBeOnTheScreen();
 
   await setControls({ writeMode: 'succeed' });
-  await pressAndWait('Retry');
+  await pressButtonAndAdvanceTime('Retry');
   expect(getHeading('Up to date')).toBeOnTheScreen();
 });
 
@@ -128,10 +128,10 @@ describe('after signing out', () => {
     ['Cancel', 0],
   ])('asks before using a different account: "%s" uploads %i records', async (buttonName, expectedCount) => {
     await setControls({ loginName: 'sam' });
-    await pressAndWait('Sign in with Apple');
+    await pressButtonAndAdvanceTime('Sign in with Apple');
     expect(countDocuments('sam')).toBe(0);
 
-    await pressAndWait(buttonName);
+    await pressButtonAndAdvanceTime(buttonName);
     expect(countDocuments('sam')).toBe(expectedCount);
   });
 });
@@ -145,6 +145,15 @@ it('deletes the account’s documents and keeps the journal on the phone', async
   expect((await readStoredJournal(device)).getSessions(project.id)).toHaveLength(1);
 });
 
+it('tells a subscriber that account deletion does not cancel the subscription', async () => {
+  device.billing.setTier('paid');
+  await launchAndSignIn();
+
+  await pressButton('Delete account');
+
+  expect(screen.getByText(/This doesn’t cancel your Pro subscription\./)).toBeOnTheScreen();
+});
+
 it('resumes an interrupted account deletion after a restart', async () => {
   await launchAndSignIn();
   await setControls({ readMode: 'fail' });
@@ -154,7 +163,7 @@ it('resumes an interrupted account deletion after a restart', async () => {
   await restartApp(device);
 
   await openSyncScreen(/^Account not deleted yet/);
-  await pressAndWait('Finish deleting');
+  await pressButtonAndAdvanceTime('Finish deleting');
   expect(getHeading('Sync off')).toBeOnTheScreen();
   expect(countDocuments()).toBe(0);
 });

@@ -18,8 +18,8 @@ describe('plans', () => {
   });
 
   it.each([
-    [/^Yearly/, /^14 days free, then \$19\.99 a year, renewing until you cancel\./],
-    [/^Monthly/, /^\$2\.99 a month, renewing until you cancel\./],
+    [/^Yearly/, /^14 days free, then \$19\.99 a year, auto-renewing until you cancel\./],
+    [/^Monthly/, /^\$2\.99 a month, auto-renewing until you cancel\./],
   ])('states the renewal terms of %p', async (planName, expectedTerms) => {
     await openUpgrade();
 

@@ -12,7 +12,7 @@ import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 export function AccountSection() {
-  const { syncStore } = useStores();
+  const { syncStore, entitlementStore } = useStores();
   const confirmAction = useConfirm();
   const { account, operation, isDeletionPending, pendingCount, refusedRecords } = useSyncStatus();
 
@@ -35,10 +35,10 @@ export function AccountSection() {
   }
 
   function confirmDeletion() {
+    const subscriptionNotice = entitlementStore.isPro() ? 'This doesn’t cancel your Pro subscription. ' : '';
     confirmAction({
       title: 'Delete your account?',
-      message:
-        'Your account and everything synced to it will be erased for good. The journal on this phone stays. You’ll sign in once more to confirm it’s you.',
+      message: `Your account and everything synced to it will be erased for good. The journal on this phone stays. ${subscriptionNotice}You’ll sign in once more to confirm it’s you.`,
       confirmLabel: 'Delete',
       onConfirm: syncStore.deleteAccount,
     });

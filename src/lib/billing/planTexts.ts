@@ -25,7 +25,7 @@ export function formatPlanPrice(plan: Plan): string {
 }
 
 export function formatRenewalTerms(plan: Plan): string {
-  const renewalText = `${formatPlanPrice(plan)}, renewing until you cancel.`;
+  const renewalText = `${formatPlanPrice(plan)}, auto-renewing until you cancel.`;
   if (plan.trialDayCount === null) return renewalText;
   return `${formatCount(plan.trialDayCount, 'day')} free, then ${renewalText}`;
 }
