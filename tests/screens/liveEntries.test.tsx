@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildMaterialUse, buildNextStep, buildProject, buildSession } from '../support/builders';
 import { addNote, chooseMenuItem, startSession } from '../support/flows';
@@ -95,6 +96,15 @@ describe('materials', () => {
     await pressButton('Add');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a number, like 2, 1.5 or 1/2.');
+  });
+
+  it('announces a field error to the screen reader', async () => {
+    await fillField('Name', 'Glue');
+    await fillField('Quantity', 'abc');
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await pressButton('Add');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Enter a number, like 2, 1.5 or 1/2.']]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { MaterialSuggestions } from './MaterialSuggestions';
 import { MAX_LENGTH } from '../../domain/limits';
@@ -15,6 +15,9 @@ import { useCurrentOverlay } from '../../hooks/useOverlay';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { FieldError, TextField, type TextInputRef } from '../ui/TextField';
+
+/** The decimal keypads have no slash for a fraction, and Android has no `numbers-and-punctuation`. */
+const QUANTITY_KEYBOARD_TYPE = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
 
 interface MaterialSheetProps {
   mode: 'add' | 'edit';
@@ -103,7 +106,7 @@ export function MaterialSheet({
           value={input.quantity}
           isInvalid={Boolean(errors?.quantity)}
           className="flex-1"
-          keyboardType="numbers-and-punctuation"
+          keyboardType={QUANTITY_KEYBOARD_TYPE}
           returnKeyType="done"
           submitBehavior="submit"
           onChangeText={(quantity) => updateInput({ quantity })}

@@ -45,7 +45,7 @@ export function SyncStatusCard() {
     <View className="items-center gap-3 rounded-feature bg-card px-5 py-6">
       <IconTile icon={icon} tone={tone} size="hero" />
       <View className="items-center gap-0.5">
-        <Text role="heading" aria-live="polite" variant="title" className="text-center">
+        <Text role="heading" accessibilityLiveRegion="polite" variant="title" className="text-center">
           {title}
         </Text>
         <Text variant="label" color="secondary" className="text-center">

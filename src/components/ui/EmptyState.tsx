@@ -8,7 +8,7 @@ interface EmptyStateProps {
   illustration?: IllustrationName;
   title: string;
   message: string;
-  /** The actions that help. */
+  /** Action buttons. */
   children?: ReactNode;
 }
 

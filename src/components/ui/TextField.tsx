@@ -1,6 +1,7 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
+import { AlertText } from './AlertText';
 import { Text } from './Text';
 import { countCharacters, formatInteger } from '../../domain/text';
 import { useColors } from '../../hooks/useColors';
@@ -54,7 +55,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(countedText ?? props.value);
   const hasCounter = characterCount >= characterLimit * COUNTER_THRESHOLD_RATIO;
-  const restingBorderClass = isFocused ? 'border-accent' : 'border-transparent';
+  const validBorderClass = isFocused ? 'border-accent' : 'border-transparent';
   const shapeClass = isCompact ? 'rounded-photo bg-raised' : 'rounded-card bg-card';
   // iOS draws a single-line field's text off-center if it has a line height.
   const fontSizeClass = props.multiline || onSubmitLine ? 'text-body' : 'text-input';
@@ -68,13 +69,16 @@ export function TextField({
         </Text>
       )}
       <View
-        className={`flex-row items-center border-[1.5px] ${shapeClass} ${isInvalid ? 'border-danger' : restingBorderClass}`}
+        className={`flex-row items-center border-[1.5px] ${shapeClass} ${isInvalid ? 'border-danger' : validBorderClass}`}
       >
         {leading}
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={isCompact ? 1.5 : 2}
           cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // iOS tints the caret with selectionColor and lightens it for the highlight; Android paints it as given.
+          selectionColor={Platform.OS === 'ios' ? colors.accent : colors['accent-soft']}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           style={isCompact ? { textAlign: 'center' } : undefined}
           className={`min-w-0 flex-1 text-foreground placeholder:text-muted ${fontSizeClass} ${textClass} ${inputClassName}`}
@@ -110,8 +114,8 @@ export function TextField({
 
 export function FieldError({ message }: { message: string | null | undefined }) {
   return message ? (
-    <Text role="alert" variant="meta" color="danger">
+    <AlertText variant="meta" color="danger">
       {message}
-    </Text>
+    </AlertText>
   ) : null;
 }

@@ -2,10 +2,10 @@ import AlertCircleIcon from '@hugeicons/core-free-icons/AlertCircleIcon';
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import InformationCircleIcon from '@hugeicons/core-free-icons/InformationCircleIcon';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AlertText } from './AlertText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { SlideIn } from './SlideIn';
@@ -26,8 +26,6 @@ interface ToastCardProps extends Pick<Toast, 'tone' | 'message'> {
 
 function ToastCard({ tone, message, actionLabel, onAction }: ToastCardProps) {
   const { color, backgroundClass } = TONES[tone];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-
   return (
     <SlideIn>
       <View
@@ -37,9 +35,9 @@ function ToastCard({ tone, message, actionLabel, onAction }: ToastCardProps) {
         <View className="h-9 w-9 items-center justify-center rounded-photo bg-sheet">
           <Icon icon={TOAST_ICONS[tone]} size={20} color={color} />
         </View>
-        <Text role="alert" variant="label" maxFontSizeMultiplier={1.5} className="flex-1 py-1">
+        <AlertText variant="label" maxFontSizeMultiplier={1.5} className="flex-1 py-1">
           {message}
-        </Text>
+        </AlertText>
         {actionLabel === undefined ? (
           <IconButton icon={Cancel01Icon} label="Dismiss" color="secondary" onPress={onAction} />
         ) : (

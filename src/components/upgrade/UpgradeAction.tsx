@@ -1,24 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsPro } from '../../hooks/useIsPro';
 import { formatRenewalTerms } from '../../lib/billing/planTexts';
 import type { UpgradeStore } from '../../store/upgradeStore';
+import { AlertText } from '../ui/AlertText';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-
-const FAILURE_MESSAGE = 'The purchase didn’t go through. Try again, or restore purchases if you were charged.';
-
-function PurchaseError() {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE), []);
-  return (
-    <Text role="alert" variant="chip" maxFontSizeMultiplier={1.3} color="danger" className="text-center">
-      {FAILURE_MESSAGE}
-    </Text>
-  );
-}
 
 /** The main button for the current state. A purchase button always has its renewal terms beneath it. */
 export function UpgradeAction({ upgradeStore }: { upgradeStore: UpgradeStore }) {
@@ -35,13 +24,22 @@ export function UpgradeAction({ upgradeStore }: { upgradeStore: UpgradeStore }) 
   const purchaseLabel = selectedPlan.trialDayCount === null ? 'Subscribe' : 'Start free trial';
   return (
     <View className="gap-2">
-      {purchaseStatus === 'failed' && <PurchaseError />}
+      {purchaseStatus === 'failed' && (
+        <AlertText variant="chip" maxFontSizeMultiplier={1.3} color="danger" className="text-center">
+          The purchase didn’t go through. Try again, or restore purchases if you were charged.
+        </AlertText>
+      )}
       <Button
         label={isPurchasing ? 'Confirming purchase' : purchaseLabel}
         isBusy={isPurchasing}
         onPress={upgradeStore.purchaseSelectedPlan}
       />
-      <Text variant="meta" maxFontSizeMultiplier={1.3} color="muted" className="max-w-[300px] self-center text-center">
+      <Text
+        variant="meta"
+        maxFontSizeMultiplier={1.3}
+        color="secondary"
+        className="max-w-[340px] self-center text-center"
+      >
         {formatRenewalTerms(selectedPlan)} Your records stay yours either way.
       </Text>
     </View>
