@@ -49,5 +49,4 @@ export const APP_ICONS = [
   { name: 'monochrome-icon', size: 1024, markup: drawMark(ADAPTIVE_SCALE, MONOCHROME) },
   // A disc, because Android 12 and later clip the splash icon to a circle.
   { name: 'splash-icon', size: 1024, markup: drawBackground(512) + drawMark(0.95) },
-  { name: 'favicon', size: 96, markup: drawBackground(230) + drawMark(1.2) },
 ];

@@ -42,7 +42,7 @@ export function isRecordVisible(journal: Journal, name: CollectionName, id: stri
   return journal.getRecord(name, id)?.deletedAt === null;
 }
 
-export interface JournalIndex {
+interface JournalIndex {
   journal: Journal;
   putRecords(recordSet: RecordSet): void;
 }

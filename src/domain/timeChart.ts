@@ -3,7 +3,7 @@ import { getTotalDurationSec } from './projects';
 import type { Session } from './records';
 import { DAY_MS, getLocalStartTime, getMonthStart, getWeekStart, getYearStart, type LocalTime } from './time';
 
-export type ChartUnit = 'week' | 'month' | 'year';
+type ChartUnit = 'week' | 'month' | 'year';
 
 export interface ChartBar {
   periodStart: LocalTime;
@@ -12,7 +12,7 @@ export interface ChartBar {
   sessionId: string | null;
 }
 
-export interface TimeChart {
+interface TimeChart {
   unit: ChartUnit;
   /** Oldest first. The last bar is the period of the newest session. */
   bars: ChartBar[];

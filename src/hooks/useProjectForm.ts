@@ -4,7 +4,7 @@ import { getFieldError } from '../domain/fieldSchemas';
 import { getChangedFields } from '../domain/records';
 import { collapseWhitespace } from '../domain/text';
 
-export interface ProjectInput {
+interface ProjectInput {
   title: string;
   category: string;
   nextStep: string;

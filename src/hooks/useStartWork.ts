@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from './useStores';
 
-/** Returns a function that runs the project's timer and opens Session (live), or opens Resume if the project refuses. */
+/** Returns a function that starts the timer and opens Session (live), or Resume if the project accepts no new session. */
 export function useStartWork(): (projectId: string) => void {
   const navigation = useNavigation();
   const { recordingActions } = useStores();

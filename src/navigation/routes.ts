@@ -19,7 +19,7 @@ export type StackParamList = {
   PhotoGrid: { projectId: string };
   SessionEdit: { sessionId: string };
   PastSession: { projectId: string };
-  /** `feature` is what brought the user there. */
+  /** `feature` is the paid feature whose gate opened Upgrade. */
   Upgrade: { feature?: ProFeature };
   Privacy: undefined;
   Sync: undefined;

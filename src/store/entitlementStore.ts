@@ -17,8 +17,7 @@ import type { Unsubscribe } from '../services/System';
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
-export type RestoreOutcome = 'restored' | 'notFound' | 'cancelled' | 'failed';
-export type EntitlementStore = ReturnType<typeof createEntitlementStore>;
+type RestoreOutcome = 'restored' | 'notFound' | 'cancelled' | 'failed';
 
 export function createEntitlementStore({ billing, system, getCurrentTime }: Services, storage: StorageStore) {
   const storedEntitlement = storage.createDeviceState('entitlement', FREE_ENTITLEMENT);

@@ -7,7 +7,7 @@ import { createRecording, findInvalidInput, getFinishEdits, type RecordingInputN
 import { getDeviceUtcOffsetMin } from '../domain/time';
 import { getElapsedSec, isTimerRunning, pauseTimer, resumeTimer, setElapsedSec } from '../domain/timer';
 
-export type FinishResult =
+type FinishResult =
   | { status: 'finished'; undo: Undo }
   | { status: 'invalidInput'; inputName: RecordingInputName }
   | { status: 'notRecording' };

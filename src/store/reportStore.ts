@@ -11,7 +11,7 @@ import type { FileStore } from '../services/FileStore';
 
 const REPORTS_DIRECTORY = 'reports';
 
-export type ReportStep =
+type ReportStep =
   | { name: 'options' }
   | { name: 'printing'; progress: Progress }
   | { name: 'ready'; output: ReportOutput }

@@ -12,8 +12,6 @@ export interface Toast {
   undo?: Undo;
 }
 
-export type ToastStore = ReturnType<typeof createToastStore>;
-
 /** Holds the one visible toast. A new toast replaces it. */
 export function createToastStore() {
   const state = createStore<{ toast: Toast | null }>(() => ({ toast: null }));

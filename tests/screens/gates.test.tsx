@@ -157,7 +157,7 @@ describe('continuing after Upgrade', () => {
     expect(await screen.findByRole('heading', { name: 'Side table' })).toBeOnTheScreen();
   });
 
-  it('forgets the feature when Upgrade is closed', async () => {
+  it('clears the feature when Upgrade is closed', async () => {
     await launchWithProjects('free');
     await requestReport();
     await pressButton('Close');

@@ -109,7 +109,7 @@ describe('deleting a project', () => {
     await chooseMenuItem('Project options', 'Delete');
   });
 
-  it('says what will go', () => {
+  it('shows the session and photo counts', () => {
     expect(screen.getByText(/Its 1 session and 2 photos will go/)).toBeOnTheScreen();
   });
 

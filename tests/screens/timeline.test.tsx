@@ -13,7 +13,7 @@ async function renderTimeline(records) {
   await openTimeline(records?.projects?.[0].title);
 }
 
-it('invites the first session when it is empty', async () => {
+it('prompts for the first session when it is empty', async () => {
   await renderTimeline({ sessions: [] });
 
   expect(screen.getByRole('heading', { name: 'The story starts here' })).toBeOnTheScreen();

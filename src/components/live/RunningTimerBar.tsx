@@ -41,7 +41,7 @@ export function RecordingBar({ sessionId }: { sessionId: string }) {
   );
 }
 
-/** Sits above the tabs and shows the running session, else the one that was active last. */
+/** Renders above the tabs and shows the running session, else the one that was active last. */
 export function RunningTimerBar() {
   const sessionId = useStore(
     useStores().recordingStore.state,

@@ -5,7 +5,7 @@ import { useStores } from '../../hooks/useStores';
 import { IssueSheet } from '../session/IssueSheet';
 import { MaterialSheet } from '../session/MaterialSheet';
 
-export type EntryType = 'material' | 'issue' | 'nextStep';
+type EntryType = 'material' | 'issue' | 'nextStep';
 
 /** Returns a function that opens a sheet for adding to the session. Each sheet keeps its typed text in the recording. */
 export function useEntrySheets(sessionId: string, projectId: string): (entryType: EntryType) => void {

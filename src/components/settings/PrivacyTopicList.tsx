@@ -11,7 +11,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { Text } from '../ui/Text';
 
-/** Keep in step with docs/privacy.md. */
+/** Keep consistent with docs/privacy.md. */
 const getTopics = (storeName: string) => [
   {
     icon: SmartPhone01Icon,
