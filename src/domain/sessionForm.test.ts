@@ -1,4 +1,5 @@
-import { getSessionFormEdits, getSessionFormValues } from './sessionForm';
+import { createTombstones } from './recordTrees';
+import { getSessionFormEdits, getSessionFormValues, hasSessionFormChanges } from './sessionForm';
 import { buildJournal, buildMaterialUse, buildPhotos, buildProject, buildSession } from '../../tests/support/builders';
 
 const NOW_MS = 5000;
@@ -44,6 +45,21 @@ it('restores a session that was deleted by sync while it was being edited', () =
   expect(
     getEdits({ session: { ...session, notes: 'Sanded' } }, { sessions: [{ ...session, deletedAt: 1 }] }).sessions,
   ).toMatchObject([{ deletedAt: null }]);
+});
+
+it('restores the untouched children of a session that was deleted by sync', () => {
+  const tombstones = createTombstones(records, 1);
+
+  expect(getEdits({}, tombstones)).toMatchObject({ sessions: [session], photos, materialUses: [glue] });
+});
+
+it.each([
+  ['Sanded', true],
+  ['Primed', false],
+])('finds a change in the retyped notes %j: %s', (notes, isChangeExpected) => {
+  expect(hasSessionFormChanges(initialValues, { ...initialValues, session: { ...session, notes } })).toBe(
+    isChangeExpected,
+  );
 });
 
 it('writes a tombstone for a removed material', () => {

@@ -1,6 +1,7 @@
 import { getDurationInput, parseDuration, type DurationInput } from './duration';
 import { getFieldError } from './fieldSchemas';
 import type { Journal } from './journal';
+import { createSession } from './recordFactories';
 import {
   getChangedFields,
   hasChangedFields,
@@ -12,7 +13,7 @@ import {
   type RecordTypes,
   type Session,
 } from './records';
-import { SECOND_MS } from './time';
+import { getDeviceUtcOffsetMin, SECOND_MS } from './time';
 
 /** The unsaved contents of Session edit. */
 export interface SessionFormValues {
@@ -23,6 +24,11 @@ export interface SessionFormValues {
   issues: readonly Issue[];
   /** A photo chosen as the project's cover in this form, else `null`. */
   coverPhotoId: string | null;
+}
+
+/** Returns the session with which a form for a new session opens, in the device's time zone. */
+export function createFormSession(fields: Pick<Session, 'id' | 'projectId' | 'startedAt' | 'source'>): Session {
+  return createSession({ ...fields, utcOffsetMin: getDeviceUtcOffsetMin(fields.startedAt), state: 'saved' });
 }
 
 export function getSessionFormValues(journal: Journal, session: Session): SessionFormValues {
@@ -36,8 +42,16 @@ export function getSessionFormValues(journal: Journal, session: Session): Sessio
   };
 }
 
-export function getSessionFormErrors({ duration, session }: Pick<SessionFormValues, 'duration' | 'session'>) {
-  return { duration: parseDuration(duration).error ?? null, notes: getFieldError('notes', session.notes.trim()) };
+/** Returns the user-facing message for the first invalid field, or `null`. */
+export function findSessionFormError({ duration, session }: SessionFormValues): string | null {
+  return parseDuration(duration).error ?? getFieldError('notes', session.notes.trim());
+}
+
+/** Compares by content. It runs at every keystroke, so it serializes only the values whose identity changed. */
+export function hasSessionFormChanges(initialValues: SessionFormValues, values: SessionFormValues): boolean {
+  const newValues = getChangedFields(initialValues, values);
+  const oldValues = getChangedFields(values, initialValues);
+  return JSON.stringify(newValues) !== JSON.stringify(oldValues);
 }
 
 function getEditedSession(initialValues: SessionFormValues, { session, duration }: SessionFormValues): Session {
@@ -66,7 +80,8 @@ function assignPhotoOrder(photos: readonly Photo[]): Photo[] {
 
 /**
  * Returns the edits that save the form. Only the fields that the user changed are written, on top of the current
- * records, so a change that arrived by sync while the form was open is kept. `values` must have no errors.
+ * records, so a change that arrived by sync while the form was open is kept. If sync deleted the session, all that
+ * the form shows is restored. `values` must have no errors.
  */
 export function getSessionFormEdits(
   journal: Journal,
@@ -74,6 +89,8 @@ export function getSessionFormEdits(
   values: SessionFormValues,
   nowMs: number,
 ): RecordSet {
+  const isSessionVisible = journal.getSession(values.session.id) !== undefined;
+
   function getListEdits<Name extends CollectionName>(
     name: Name,
     initialRecords: readonly RecordTypes[Name][],
@@ -87,7 +104,7 @@ export function getSessionFormEdits(
       const initialRecord = initialRecords.find(({ id }) => id === record.id);
       const currentRecord = journal.getRecord(name, record.id);
       if (initialRecord === undefined || currentRecord === undefined) return [record];
-      if (!hasChangedFields(initialRecord, record)) return [];
+      if (isSessionVisible && !hasChangedFields(initialRecord, record)) return [];
       // An edit is newer than a deletion that arrived while the form was open, so it clears deletedAt.
       return [{ ...currentRecord, deletedAt: null, ...getChangedFields(initialRecord, record) }];
     });

@@ -1,14 +1,14 @@
 import { useStore } from 'zustand';
 
+import { useSaveForm } from '../components/sessionEdit/useSaveForm';
+import { CaptureLifecycle } from '../components/voice/CaptureLifecycle';
 import { RecordStep } from '../components/voice/RecordStep';
 import { ReviewStep } from '../components/voice/ReviewStep';
 import { TypeStep } from '../components/voice/TypeStep';
-import { useCaptureExit } from '../components/voice/useCaptureExit';
 import { useOpenReview } from '../components/voice/useOpenReview';
-import { useSaveReview } from '../components/voice/useSaveReview';
 import { useVoiceCapture } from '../components/voice/useVoiceCapture';
 import type { Project } from '../domain/records';
-import { useScreenProject } from '../hooks/useScreenRecord';
+import { useJournalValue } from '../hooks/useJournal';
 import { useSingleTap } from '../hooks/useSingleTap';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -16,17 +16,22 @@ function VoiceCaptureSteps({ project }: { project: Project }) {
   const capture = useVoiceCapture(project.id);
   const { step, inputMode } = useStore(capture.state);
   const openReview = useOpenReview(capture);
-  const saveReview = useSaveReview(capture.review);
+  const saveReview = useSaveForm(capture.review.form, capture.review.saveReview);
   // Save appears where the previous step's button was, so a double tap would skip the review.
   const submitStep = useSingleTap(step === 'review' ? saveReview : openReview);
-  useCaptureExit(capture);
+  const InputStep = inputMode === 'type' ? TypeStep : RecordStep;
+  const Step = step === 'review' ? ReviewStep : InputStep;
 
-  const stepProps = { capture, project, onSubmit: submitStep };
-  if (step === 'review') return <ReviewStep {...stepProps} />;
-  return inputMode === 'type' ? <TypeStep {...stepProps} /> : <RecordStep {...stepProps} />;
+  return (
+    <>
+      <CaptureLifecycle capture={capture} />
+      <Step capture={capture} project={project} onSubmit={submitStep} />
+    </>
+  );
 }
 
+/** Stays open if another device deletes the project, so that the capture can still be saved. */
 export function VoiceCaptureScreen({ route }: ScreenProps<'VoiceCapture'>) {
-  const project = useScreenProject(route.params.projectId);
+  const project = useJournalValue((journal) => journal.getRecord('projects', route.params.projectId));
   return project && <VoiceCaptureSteps key={project.id} project={project} />;
 }

@@ -9,6 +9,7 @@ import { createRecordingStore } from './recordingStore';
 import { removeReportFiles } from './reportStore';
 import { createSessionActions } from './sessionActions';
 import { createSyncStore } from './syncStore';
+import { createUnsavedFormStore } from './unsavedFormStore';
 import { createWidgetStore } from './widgetStore';
 import { loadStoredData } from '../lib/storage/loadStoredData';
 import type { Services } from '../services/Services';
@@ -30,11 +31,7 @@ export async function loadAppStores(services: Services) {
     syncStore: createSyncStore(coreStores, recordingStore),
     backupStore: createBackupStore(coreStores),
     widgetStore: createWidgetStore(coreStores),
-    /** The text of each open voice capture by project id, kept so that it survives a kill. */
-    voiceTranscripts: coreStores.storageStore.createDeviceState<Partial<Record<string, string>>>(
-      'voiceTranscripts',
-      {},
-    ),
+    unsavedFormStore: createUnsavedFormStore(coreStores.storageStore),
     projectActions: createProjectActions(coreStores),
     sessionActions: createSessionActions(coreStores),
     entryActions: createEntryActions(coreStores, recordingStore),

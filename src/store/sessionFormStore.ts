@@ -1,45 +1,49 @@
-import { createStore } from 'zustand/vanilla';
-
 import type { AppStores } from './appStores';
 import type { Undo } from './journalStore';
+import type { ImportTarget } from './photoImportQueue';
 import { createReplacedNotesOffer } from './replacedNotesOffer';
+import { createSessionFormPhotos } from './sessionFormPhotos';
+import { createSessionFormState } from './sessionFormState';
+import type { UnsavedVoiceCapture } from './unsavedFormStore';
 import { insertAt, removeById, upsertById } from '../domain/collections';
-import { canAddSession } from '../domain/gates';
 import type { MaterialFields } from '../domain/materials';
-import { createIssue, createMaterialUse, createPhoto } from '../domain/recordFactories';
+import { splitNotes } from '../domain/notes';
+import { createIssue, createMaterialUse } from '../domain/recordFactories';
 import type { RecordTypes, Session } from '../domain/records';
-import {
-  getSessionFormEdits,
-  getSessionFormErrors,
-  getSessionFormValues,
-  type SessionFormValues,
-} from '../domain/sessionForm';
-import { getPhotoErrorMessage } from '../lib/photos/getPhotoErrorMessage';
-import type { PendingPhoto } from '../lib/photos/photoFiles';
+import { findSessionFormError, getSessionFormEdits, type SessionFormValues } from '../domain/sessionForm';
 
 type ListName = 'photos' | 'materialUses' | 'issues';
 
-interface SessionFormState {
-  values: SessionFormValues;
-  pendingPhotos: PendingPhoto[];
-  status: 'editing' | 'saving' | 'closed';
+interface SessionFormOptions {
+  limitPhotoUris?: ImportTarget['limitUris'];
+  /** Runs synchronously after the session is saved, so that its edits are stored in the same batch. */
+  onSave?: () => void;
 }
 
 export type SessionFormStore = ReturnType<typeof createSessionFormStore>;
 
-/** The state of one Session edit screen. `session` may be new. Nothing reaches the journal before `saveForm`. */
-export function createSessionFormStore(stores: AppStores, session: Session) {
-  const { services, journalStore, photoFileStore, entitlementStore, toastStore } = stores;
+/** The form of one Session edit or voice review. `session` may be new. Nothing reaches the journal before `saveForm`. */
+export function createSessionFormStore(stores: AppStores, session: Session, options: SessionFormOptions = {}) {
+  const { services, journalStore, photoFileStore, projectActions, toastStore } = stores;
+  const state = createSessionFormState(stores, session);
+  const { initialValues, isEdited: isRestored } = state.getState();
   const isNewSession = journalStore.getJournal().getRecord('sessions', session.id) === undefined;
-  const initialValues = getSessionFormValues(journalStore.getJournal(), session);
-  const state = createStore<SessionFormState>(() => ({ values: initialValues, pendingPhotos: [], status: 'editing' }));
-  const replacedNotesOffer = createReplacedNotesOffer(stores, session);
-  const stagingTasksByPhotoId = new Map<string, Promise<void>>();
+  const photos = createSessionFormPhotos(stores, state, options.limitPhotoUris);
+  const replacedNotesOffer = createReplacedNotesOffer(stores, initialValues.session);
   let lastUndo: Undo | undefined;
 
+  const getStatus = () => state.getState().status;
   const getValues = () => state.getState().values;
-  const setValues = (values: Partial<SessionFormValues>) => state.setState({ values: { ...getValues(), ...values } });
   const getItems = (name: ListName): readonly RecordTypes[ListName][] => getValues()[name];
+
+  // The notes of a restored form hold the offered lines if the user added them back before the kill.
+  const noteLines = splitNotes(getValues().session.notes);
+  if (replacedNotesOffer.state.getState().lines.every((line) => noteLines.includes(line)))
+    replacedNotesOffer.state.setState({ lines: [] });
+
+  function setValues(values: Partial<SessionFormValues>): void {
+    state.setState({ values: { ...getValues(), ...values }, isEdited: true });
+  }
 
   function putItem<Name extends ListName>(name: Name, item: RecordTypes[Name]): void {
     setValues({ [name]: upsertById(getItems(name), item) });
@@ -56,93 +60,69 @@ export function createSessionFormStore(stores: AppStores, session: Session) {
     return lastUndo;
   }
 
-  async function stagePhoto(pendingPhoto: PendingPhoto): Promise<void> {
-    try {
-      const stagedPhoto = await photoFileStore.stagePhoto(pendingPhoto);
-      putItem('photos', createPhoto({ ...stagedPhoto, sessionId: session.id, order: 0 }));
-    } catch (error) {
-      toastStore.showError(getPhotoErrorMessage(error));
-    }
-    state.setState(({ pendingPhotos }) => ({ pendingPhotos: removeById(pendingPhotos, pendingPhoto.id) }));
-  }
-
-  function addPhotos(sourceUris: readonly string[]): void {
-    const newPhotos = sourceUris.map((sourceUri) => ({ id: services.createId(), sourceUri }));
-    state.setState(({ pendingPhotos }) => ({ pendingPhotos: [...pendingPhotos, ...newPhotos] }));
-    for (const photo of newPhotos) stagingTasksByPhotoId.set(photo.id, stagePhoto(photo));
-  }
-
-  /** True unless saving would add the session to a project that accepts no new sessions. */
+  /** False if saving would add the session to an archived or read-only project. Saving restores a deleted project. */
   function isProjectAllowed(): boolean {
     const { projectId } = getValues().session;
-    if (!isNewSession && projectId === session.projectId) return true;
-    return canAddSession(journalStore.getJournal(), projectId, entitlementStore.isPro());
+    if (!isNewSession && projectId === initialValues.session.projectId) return true;
+    return journalStore.getJournal().getProject(projectId) === undefined || projectActions.isWritable(projectId);
   }
 
   function findSaveError(): string | null {
-    const errors = getSessionFormErrors(getValues());
-    return (
-      errors.duration ??
-      errors.notes ??
-      (isProjectAllowed() ? null : 'That project can’t take new sessions. Choose another.')
-    );
+    return findSessionFormError(getValues()) ?? (isProjectAllowed() ? null : 'That project can’t take new sessions.');
   }
 
-  /** On success `status` becomes `closed`. On failure the user is told why, and the form keeps its values. */
-  async function saveForm(): Promise<void> {
-    if (state.getState().status !== 'editing') return;
-    state.setState({ status: 'saving' });
-    await Promise.all(stagingTasksByPhotoId.values());
+  /** Drops all that is not saved: the stored copy, imports, photo files and a pending Undo. */
+  function closeForm(): void {
+    if (getStatus() === 'closed') return;
+    state.setState({ status: 'closed' });
+    photos.discardUnsavedPhotos();
+    if (lastUndo !== undefined && toastStore.state.getState().toast?.undo === lastUndo) toastStore.dismissToast();
+  }
 
-    const photoIds = getValues().photos.map(({ id }) => id);
-    const error = await photoFileStore.commitPhotos(photoIds).then(findSaveError, getPhotoErrorMessage);
-    if (error !== null) {
-      toastStore.showError(error);
-      state.setState({ status: 'editing' });
-      return;
-    }
-
+  function writeEdits(): void {
     const edits = getSessionFormEdits(journalStore.getJournal(), initialValues, getValues(), services.getCurrentTime());
     const removedPhotoIds = (edits.photos ?? []).flatMap((photo) => (photo.deletedAt === null ? [] : [photo.id]));
     replacedNotesOffer.prepareSave(edits.sessions?.[0]);
     journalStore.saveEdits(edits);
     photoFileStore.scheduleRemoval(removedPhotoIds, 0);
+  }
+
+  /** On success `status` becomes `closed`. On failure the user is told why, and the form keeps its values. */
+  async function saveForm(): Promise<void> {
+    if (getStatus() !== 'editing') return;
+    state.setState({ status: 'saving' });
+    const hasAllPhotos = await photos.waitForImports();
+    if (getStatus() === 'closed') return;
+
+    const error = findSaveError();
+    if (error !== null) toastStore.showError(error);
+    if (error !== null || !hasAllPhotos) return state.setState({ status: 'editing' });
+
+    writeEdits();
+    options.onSave?.();
+    closeForm();
     toastStore.showSuccess('Session saved');
-    state.setState({ status: 'closed' });
-  }
-
-  /** Withdraws any Undo that refers to this form, and removes the files of photos that were added but not saved. */
-  async function releaseForm(): Promise<void> {
-    if (lastUndo !== undefined && toastStore.state.getState().toast?.undo === lastUndo) toastStore.dismissToast();
-    await Promise.all(stagingTasksByPhotoId.values());
-    const journal = journalStore.getJournal();
-    const addedIds = [...stagingTasksByPhotoId.keys()];
-    await photoFileStore.removePhotos(addedIds.filter((id) => journal.getRecord('photos', id) === undefined));
-  }
-
-  function hasUnsavedChanges({ values, pendingPhotos, status }: SessionFormState): boolean {
-    return (
-      status !== 'closed' && (pendingPhotos.length > 0 || JSON.stringify(values) !== JSON.stringify(initialValues))
-    );
   }
 
   return {
     state,
+    photos,
     isNewSession,
+    /** True if the form continues one that a kill interrupted. */
+    isRestored,
     replacedNotesOffer,
-    hasUnsavedChanges,
     setValues,
     updateSession: (fields: Partial<Session>) => setValues({ session: { ...getValues().session, ...fields } }),
+    setVoiceCapture: (voiceCapture: UnsavedVoiceCapture) => state.setState({ voiceCapture, isEdited: true }),
     putItem,
     moveItem,
     removeItem,
-    addPhotos,
     addMaterial: (material: MaterialFields) =>
       putItem('materialUses', createMaterialUse({ id: services.createId(), sessionId: session.id, ...material })),
     addIssue: (text: string) =>
       putItem('issues', createIssue({ id: services.createId(), sessionId: session.id, text })),
+    isProjectAllowed,
     saveForm,
-    closeForm: () => state.setState({ status: 'closed' }),
-    releaseForm,
+    closeForm,
   };
 }

@@ -18,18 +18,32 @@ export type VoiceCaptureStore = ReturnType<typeof createVoiceCaptureStore>;
 
 /** The steps of one Voice capture screen. Nothing reaches the journal before `review.saveReview`. */
 export function createVoiceCaptureStore(stores: AppStores, projectId: string) {
-  const { services, journalStore, entitlementStore, toastStore, voiceTranscripts } = stores;
-  const state = createStore<VoiceCaptureState>(() => ({ step: 'input', inputMode: 'record' }));
+  const { services, journalStore, entitlementStore, toastStore } = stores;
   const recorder = createVoiceRecorderStore(services, handleRecorderEnd);
   const review = createVoiceReviewStore(stores, projectId);
+  const storedCapture = review.form.state.getState().voiceCapture;
+  const state = createStore<VoiceCaptureState>(() => ({
+    step: storedCapture?.isReviewOpen ? 'review' : 'input',
+    inputMode: storedCapture === null ? 'record' : 'type',
+  }));
+  if (storedCapture !== null) recorder.setText(storedCapture.text);
 
-  const getStoredText = () => voiceTranscripts.getState()[projectId] ?? '';
+  state.subscribe(storeCapture);
+  review.state.subscribe(storeCapture);
+  // The recorder's input levels change many times a second, and are not stored.
+  recorder.state.subscribe(({ transcript }, previousState) => {
+    if (transcript !== previousState.transcript) storeCapture();
+  });
 
-  function storeText(text: string): void {
-    if (text !== getStoredText()) voiceTranscripts.setState({ [projectId]: text || undefined });
+  function hasContent(): boolean {
+    return recorder.getText() !== '' || review.state.getState().transcript !== '';
   }
 
-  recorder.state.subscribe(({ transcript }) => storeText(transcript.finalText));
+  function storeCapture(): void {
+    if (!hasContent() && !review.form.state.getState().isEdited) return;
+    const isReviewOpen = state.getState().step === 'review';
+    review.form.setVoiceCapture({ text: recorder.getText(), isReviewOpen, draft: review.state.getState() });
+  }
 
   /** True if `openReview` would replace items that the user edited. */
   function hasConflictingEdits(): boolean {
@@ -73,18 +87,9 @@ export function createVoiceCaptureStore(stores: AppStores, projectId: string) {
     state.setState({ step: 'input' });
   }
 
-  /** Starts recording, unless the app was killed during a capture for this project, whose text is then shown. */
+  /** Starts recording, unless the capture is restored: the app must not open the microphone at launch. */
   function openCapture(): void {
-    if (getStoredText() === '') return startRecording();
-    recorder.setText(getStoredText());
-    startTyping();
-    toastStore.showInfo('Here’s what you said last time. It wasn’t saved yet.');
-  }
-
-  function closeCapture(): void {
-    recorder.interruptRecording();
-    storeText('');
-    void review.form.releaseForm();
+    if (storedCapture === null) startRecording();
   }
 
   return {
@@ -92,7 +97,7 @@ export function createVoiceCaptureStore(stores: AppStores, projectId: string) {
     recorder,
     review,
     openCapture,
-    closeCapture,
+    hasContent,
     startRecording,
     startTyping,
     hasConflictingEdits,

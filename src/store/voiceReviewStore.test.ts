@@ -22,7 +22,12 @@ const getSessions = () => getJournal().getSessions(project.id);
 const getOpenStepTexts = () => getOpenSteps(getJournal(), project).map(({ text }) => text);
 const getItems = () => review.state.getState().items;
 const getToastMessage = () => stores.toastStore.state.getState().toast?.message;
-const addPhotos = (count) => review.addPhotos(async () => Array(count).fill('file:///library/1.jpg'));
+const pickPhotos = (count) => review.addPhotos(async () => Array(count).fill('file:///library/1.jpg'));
+
+async function addPhotos(count) {
+  pickPhotos(count);
+  await jest.advanceTimersByTimeAsync(0);
+}
 
 it('saves one session when Save is called twice', async () => {
   review.putItem(createTextItem('nextSteps', 'Sand'));
@@ -90,8 +95,8 @@ it('keeps the amount of a material that is moved to work', async () => {
 
 it('changes no step when the session cannot be saved', async () => {
   review.putItem(createTextItem('nextSteps', 'Sand'));
-  await addPhotos(1);
   jest.spyOn(stores.services.documentFiles, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
+  pickPhotos(1);
 
   await review.saveReview();
 
@@ -101,8 +106,8 @@ it('changes no step when the session cannot be saved', async () => {
 
 it('saves each material once after a failed attempt', async () => {
   review.putItem(createMaterialItem(VARNISH));
-  await addPhotos(1);
   jest.spyOn(stores.services.documentFiles, 'moveFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  pickPhotos(1);
 
   await review.saveReview();
   await review.saveReview();
@@ -124,19 +129,18 @@ it('counts photos that are still being encoded toward the limit', async () => {
   await addPhotos(6);
   await addPhotos(6);
 
-  expect(review.getPhotoCount()).toBe(10);
+  expect(review.form.photos.getPhotoCount()).toBe(10);
 });
 
 it('does not restore a removed photo as the 11th', async () => {
   await addPhotos(10);
-  await jest.advanceTimersByTimeAsync(0);
   const [photo] = review.form.state.getState().values.photos;
   stores.toastStore.showInfo('Photo removed', review.form.removeItem('photos', photo));
 
   await addPhotos(1);
   stores.toastStore.runUndo();
 
-  expect(review.getPhotoCount()).toBe(10);
+  expect(review.form.photos.getPhotoCount()).toBe(10);
 });
 
 it('keeps edited items when the transcript is extended', async () => {

@@ -5,7 +5,7 @@ import type { Undo } from './journalStore';
 import { createSessionFormStore } from './sessionFormStore';
 import { insertAt, removeById, upsertById } from '../domain/collections';
 import { getKnownMaterials } from '../domain/materials';
-import { createSession } from '../domain/recordFactories';
+import { createFormSession } from '../domain/sessionForm';
 import { formatCount } from '../domain/text';
 import { getDeviceUtcOffsetMin, SECOND_MS } from '../domain/time';
 import {
@@ -27,26 +27,22 @@ import { parseTranscript } from '../lib/speech/parseTranscript';
 
 const PHOTO_LIMIT_MESSAGE = `A voice capture can have up to ${MAX_VOICE_PHOTO_COUNT} photos.`;
 
-const getStartFields = (startedAt: number) => ({ startedAt, utcOffsetMin: getDeviceUtcOffsetMin(startedAt) });
-
 export type VoiceReviewStore = ReturnType<typeof createVoiceReviewStore>;
 
 /** The state of the voice review. A session form holds its photos and saves the session. */
 export function createVoiceReviewStore(stores: AppStores, projectId: string) {
-  const { services, journalStore, toastStore } = stores;
+  const { services, journalStore, toastStore, unsavedFormStore } = stores;
   const { createId, getCurrentTime } = services;
-  const capturedAt = getCurrentTime();
-  const sessionId = createId();
-  const form = createSessionFormStore(
-    stores,
-    createSession({ id: sessionId, projectId, state: 'saved', source: 'voice', ...getStartFields(capturedAt) }),
-  );
-  const state = createStore(() => EMPTY_VOICE_DRAFT);
-  let isPickerOpen = false;
+  const storedForm = unsavedFormStore.getVoiceForm(projectId);
+  const session =
+    storedForm?.initialValues.session ??
+    createFormSession({ id: createId(), projectId, startedAt: getCurrentTime(), source: 'voice' });
+  const capturedAt = session.startedAt;
+  const form = createSessionFormStore(stores, session, { limitPhotoUris, onSave: handleSave });
+  const state = createStore(() => storedForm?.voiceCapture?.draft ?? EMPTY_VOICE_DRAFT);
 
   const getItems = () => state.getState().items;
   const editItems = (items: readonly VoiceItem[]) => state.setState({ items, hasEditedItems: true });
-  const getFormStatus = () => form.state.getState().status;
 
   /** Classifies `transcript`. Edited items are kept if it only appends words; otherwise all items are replaced. */
   async function setTranscript(transcript: string): Promise<void> {
@@ -79,48 +75,50 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     editItems([...removeById(getItems(), item.id), { ...item, listName }]);
   }
 
-  function getPhotoCount(): number {
-    const { values, pendingPhotos } = form.state.getState();
-    return values.photos.length + pendingPhotos.length;
+  function getRemainingPhotoCount(): number {
+    return MAX_VOICE_PHOTO_COUNT - form.photos.getPhotoCount();
   }
 
-  /** Checks the limit before and after `pickUris`, because some pickers ignore `maxCount`. */
-  async function addPhotos(pickUris: (maxCount: number) => Promise<string[]>): Promise<void> {
-    // A double tap would open a second picker.
-    if (isPickerOpen) return;
-    const maxCount = MAX_VOICE_PHOTO_COUNT - getPhotoCount();
+  function addPhotos(pickUris: (maxCount: number) => Promise<string[]>): void {
+    const maxCount = getRemainingPhotoCount();
     if (maxCount === 0) return toastStore.showError(PHOTO_LIMIT_MESSAGE);
 
     // A pending Undo of a removed photo would exceed the limit.
     toastStore.dismissToast();
-    isPickerOpen = true;
-    const uris = await pickUris(maxCount);
-    isPickerOpen = false;
-    form.addPhotos(uris.slice(0, maxCount));
+    form.photos.addPhotos(() => pickUris(maxCount));
+  }
+
+  /** Applies the limit again to the picked images, because some pickers ignore `maxCount`. */
+  function limitPhotoUris(uris: string[]): string[] {
+    const maxCount = getRemainingPhotoCount();
     if (uris.length > maxCount) {
       const refusedText = formatCount(uris.length - maxCount, 'photo wasn’t', 'photos weren’t');
       toastStore.showError(`${PHOTO_LIMIT_MESSAGE} ${refusedText} added.`);
     }
+    return uris.slice(0, maxCount);
   }
 
   /** On success the form's `status` becomes `closed`. On failure the user is told why, and the draft is kept. */
   async function saveReview(): Promise<void> {
-    if (getFormStatus() !== 'editing') return;
+    if (form.state.getState().status !== 'editing') return;
     const draft = state.getState();
     const error = findItemsError(draft.items);
     if (error !== null) return toastStore.showError(error);
 
     // The capture describes work that has just ended.
     const durationSec = getDraftDurationSec(draft);
-    const startFields = getStartFields(capturedAt - durationSec * SECOND_MS);
-    form.updateSession({ ...startFields, durationSec, notes: getWorkNotes(draft.items) });
-    form.setValues(createDraftEntries(draft, sessionId, createId));
+    const startedAt = capturedAt - durationSec * SECOND_MS;
+    const utcOffsetMin = getDeviceUtcOffsetMin(startedAt);
+    form.updateSession({ startedAt, utcOffsetMin, durationSec, notes: getWorkNotes(draft.items) });
+    form.setValues(createDraftEntries(draft, session.id, createId));
     await form.saveForm();
+  }
 
+  function handleSave(): void {
     const journal = journalStore.getJournal();
     const project = journal.getProject(projectId);
-    if (getFormStatus() !== 'closed' || project === undefined) return;
-    journalStore.saveEdits(getDraftStepEdits(draft, project, { journal, nowMs: getCurrentTime(), createId }));
+    const context = { journal, nowMs: getCurrentTime(), createId };
+    if (project !== undefined) journalStore.saveEdits(getDraftStepEdits(state.getState(), project, context));
     services.system.playHaptic('success');
   }
 
@@ -134,7 +132,6 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     moveItem,
     setDuration: (typedDurationSec: number) => state.setState({ typedDurationSec }),
     setShownStepChecked: (isShownStepChecked: boolean) => state.setState({ isShownStepChecked }),
-    getPhotoCount,
     addPhotos,
     saveReview,
   };

@@ -3,14 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryFileStore } from '../../dev/fakes/memoryFileStore';
 import { buildProject } from '../support/builders';
 import { startSession } from '../support/flows';
-import { pressButton, renderApp, restartApp } from '../support/renderApp';
+import { deferCameraResult, restartAfterChange } from '../support/recoveryFlows';
+import { advanceTime, pressButton, renderApp, restartApp } from '../support/renderApp';
+import { listFiles } from '../support/testDevice';
 
+const project = buildProject();
 const neverSettle = () => new Promise(() => {});
 const findPhotos = () => screen.findAllByRole('button', { name: /^Photo \d/ });
 let device;
 
 beforeEach(async () => {
-  device = await renderApp({ projects: [buildProject()] });
+  device = await renderApp({ projects: [project] });
   await startSession();
 });
 
@@ -42,6 +45,17 @@ it('offers the library when the camera is denied', async () => {
   expect(await findPhotos()).toHaveLength(2);
 });
 
+it('opens the camera again after the user left for the settings', async () => {
+  jest.spyOn(device.photoPicker, 'takePhoto').mockResolvedValueOnce({ status: 'denied' });
+  await pressButton('Photo');
+  await pressButton('Open settings');
+  await advanceTime(1000);
+
+  await pressButton('Photo');
+
+  expect(await findPhotos()).toHaveLength(1);
+});
+
 it.each([
   ['Could not decode image', 'That photo couldn’t be read. Try another one.'],
   ['write failed: ENOSPC', 'Your phone is out of space. Free some up, then add the photo again.'],
@@ -54,12 +68,30 @@ it.each([
   expect(await findPhotos()).toHaveLength(1);
 });
 
-it('attaches the photo once when Android restarts the app behind the camera', async () => {
-  jest.spyOn(device.photoPicker, 'takePhoto').mockImplementation(neverSettle);
-  jest.spyOn(device.photoPicker, 'getPendingPhotos').mockResolvedValue(['file:///camera/1.jpg']);
+it('reopens the session when Android restarts the app behind the camera', async () => {
+  deferCameraResult(device);
   await pressButton('Photo');
 
-  await restartIntoSession();
+  await restartApp(device);
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+});
+
+it('leaves no file of a camera result whose session was deleted meanwhile', async () => {
+  deferCameraResult(device);
+  await pressButton('Photo');
+
+  await restartAfterChange(device, ({ projectActions }) => projectActions.deleteProject(project.id));
+
+  expect(screen.getByRole('heading', { name: 'Start your first project' })).toBeOnTheScreen();
+  expect(listFiles(device)).toEqual([]);
+});
+
+it('attaches the photo once when Android restarts the app behind the camera', async () => {
+  deferCameraResult(device);
+  await pressButton('Photo');
+
+  await restartApp(device);
   await restartIntoSession();
 
   expect(await findPhotos()).toHaveLength(1);

@@ -18,6 +18,8 @@ beforeEach(async () => {
   await pressButton(/^Session 1,/);
 });
 
+const readShards = () => [...device.keyValueStorage.values].filter(([key]) => key.startsWith('shard:'));
+
 async function saveAndReadJournal() {
   await pressButton('Save');
   await screen.findByRole('heading', { name: 'Timeline' });
@@ -81,7 +83,7 @@ it('reorders photos', async () => {
   expect((await saveAndReadJournal()).getPhotos(session.id).map(({ id }) => id)).toEqual([photos[1].id, photos[0].id]);
 });
 
-it('moves an added photo to the documents directory on Save', async () => {
+it('saves an added photo with its file', async () => {
   await chooseMenuItem('Add photo', 'Camera');
 
   const addedPhoto = (await saveAndReadJournal()).getPhotos(session.id)[2];
@@ -106,7 +108,7 @@ it('moves the session to another project', async () => {
 });
 
 it('leaves no record or file changed after discarding', async () => {
-  const originalState = [[...device.keyValueStorage.values], listFiles(device)];
+  const originalState = [readShards(), listFiles(device)];
   await fillField('Notes', 'Sanded');
   await chooseMenuItem('Add photo', 'Library');
   await pressButton('Photo 1');
@@ -117,7 +119,7 @@ it('leaves no record or file changed after discarding', async () => {
   await pressButton('Discard');
   await advanceTime(20_000);
 
-  expect([[...device.keyValueStorage.values], listFiles(device)]).toEqual(originalState);
+  expect([readShards(), listFiles(device)]).toEqual(originalState);
 });
 
 it('keeps the edits when the user chooses to keep editing', async () => {

@@ -1,4 +1,5 @@
 import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import { useEffect } from 'react';
 
 import { useCurrentOverlay, useOverlayControls } from '../../hooks/useOverlay';
 import { useServices, useStores } from '../../hooks/useStores';
@@ -10,6 +11,9 @@ function CameraDeniedSheet({ onChoice }: { onChoice: (usesLibrary: boolean) => v
   const { closeOverlay } = useCurrentOverlay();
   const { system } = useServices();
 
+  // No other picker opens until the choice is made, so closing by any route must make one. The first call counts.
+  useEffect(() => () => onChoice(false), [onChoice]);
+
   function chooseLibrary() {
     closeOverlay();
     onChoice(true);
@@ -17,7 +21,6 @@ function CameraDeniedSheet({ onChoice }: { onChoice: (usesLibrary: boolean) => v
 
   function chooseSettings() {
     closeOverlay();
-    onChoice(false);
     system.openAppSettings();
   }
 
@@ -25,7 +28,6 @@ function CameraDeniedSheet({ onChoice }: { onChoice: (usesLibrary: boolean) => v
     <Sheet
       title="The camera is off for Benchnote"
       description="You can pick photos from your library instead, or allow the camera in your phone’s settings."
-      onDismiss={() => onChoice(false)}
     >
       <Button label="Choose from library" icon={Image02Icon} onPress={chooseLibrary} />
       <Button label="Open settings" variant="outline" onPress={chooseSettings} />
@@ -33,7 +35,10 @@ function CameraDeniedSheet({ onChoice }: { onChoice: (usesLibrary: boolean) => v
   );
 }
 
-/** Both functions resolve to the URIs of the chosen images. They show any error themselves and never reject. */
+/**
+ * Both functions resolve to the URIs of the chosen images. They show any error themselves and never reject.
+ * Pass them to `importPhotos` or `addPhotos`, which guard against a double tap and a kill.
+ */
 export function usePhotoSource() {
   const { services, toastStore } = useStores();
   const { openOverlay } = useOverlayControls();

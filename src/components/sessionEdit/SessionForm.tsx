@@ -1,45 +1,50 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { IssuesSection, MaterialsSection } from './EntrySections';
+import { FormBanner } from './FormBanner';
 import { NotesSection } from './NotesSection';
 import { PhotosSection } from './PhotosSection';
 import { ProjectSection } from './ProjectSection';
 import { TimeSection } from './TimeSection';
+import { useFormLifecycle } from './useFormLifecycle';
+import { useSaveForm } from './useSaveForm';
 import { getSessionTitle } from '../../domain/projects';
 import type { Project, Session } from '../../domain/records';
-import { useGoBack } from '../../hooks/useGoBack';
+import { hasSessionFormChanges } from '../../domain/sessionForm';
 import { useProjectAccess } from '../../hooks/useProjectAccess';
 import { useStores } from '../../hooks/useStores';
-import { createSessionFormStore } from '../../store/sessionFormStore';
+import { createSessionFormStore, type SessionFormStore } from '../../store/sessionFormStore';
 import { ProjectAccessBanner } from '../projects/ProjectAccessBanner';
 import { getSessionDeletionMessage } from '../session/getSessionDeletionMessage';
 import { Button } from '../ui/Button';
-import { useConfirm } from '../ui/ConfirmDialog';
+import { useConfirm, useConfirmDiscard } from '../ui/ConfirmDialog';
 import { Header } from '../ui/Header';
 import { MenuButton } from '../ui/MenuButton';
 import { Screen, ScreenFooter } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
-import { useUnsavedChangesGuard } from '../ui/useUnsavedChangesGuard';
+
+function SessionFormLifecycle({ form }: { form: SessionFormStore }) {
+  const confirmDiscard = useConfirmDiscard();
+  const hasChanges = useStore(form.state, ({ initialValues, values }) => hasSessionFormChanges(initialValues, values));
+  const isImporting = useStore(useStores().photoImportStore.state, form.photos.isImporting);
+  useFormLifecycle(form, hasChanges || isImporting, confirmDiscard);
+  return null;
+}
 
 /** Edits `session`, which is either in the journal or new. The form reads it once, when it mounts. */
 export function SessionForm({ project, session }: { project: Project; session: Session }) {
   const stores = useStores();
-  const goBack = useGoBack();
   const confirmAction = useConfirm();
   const [form] = useState(() => createSessionFormStore(stores, session));
   const [title] = useState(() => getSessionTitle(stores.journalStore.getJournal(), session));
-  const status = useStore(form.state, (state) => state.status);
-  // A session in progress can always be finished, so a draft is editable in any project.
-  const isReadOnly = useProjectAccess(project) === 'readOnly' && session.state === 'saved' && !form.isNewSession;
+  const saveForm = useSaveForm(form, form.saveForm);
+  const isSaving = useStore(form.state, ({ status }) => status === 'saving');
+  // Work that has begun can always be finished: a session in progress, or an edit made before a lapse.
+  const isLocked = useProjectAccess(project) === 'readOnly' && session.state === 'saved' && !form.isNewSession;
+  const isReadOnly = useStore(form.state, ({ isEdited }) => isLocked && !isEdited);
   const sectionProps = { form, isReadOnly };
-
-  useUnsavedChangesGuard(useStore(form.state, form.hasUnsavedChanges));
-  useEffect(() => () => void form.releaseForm(), [form]);
-  useEffect(() => {
-    if (status === 'closed') goBack();
-  }, [status, goBack]);
 
   function confirmDeletion() {
     const photoCount = stores.journalStore.getJournal().getPhotos(session.id).length;
@@ -70,15 +75,16 @@ export function SessionForm({ project, session }: { project: Project; session: S
       footer={
         !isReadOnly && (
           <ScreenFooter>
-            <Button label="Save" isBusy={status === 'saving'} className="flex-1" onPress={form.saveForm} />
+            <Button label="Save" isBusy={isSaving} className="flex-1" onPress={saveForm} />
           </ScreenFooter>
         )
       }
     >
+      <SessionFormLifecycle form={form} />
       <ScreenScrollView>
-        {isReadOnly && <ProjectAccessBanner access="readOnly" />}
+        {isReadOnly ? <ProjectAccessBanner access="readOnly" /> : <FormBanner form={form} />}
         <TimeSection {...sectionProps} />
-        <PhotosSection {...sectionProps} title={title} />
+        <PhotosSection {...sectionProps} viewerTitle={title} onAdd={form.photos.addPhotos} />
         <NotesSection {...sectionProps} />
         <MaterialsSection {...sectionProps} />
         <IssuesSection {...sectionProps} />

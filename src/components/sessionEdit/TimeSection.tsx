@@ -11,11 +11,10 @@ import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
-export function TimeSection({ form, isReadOnly }: SectionProps) {
+function StartRow({ form, isReadOnly }: SectionProps) {
   const { openOverlay } = useOverlayControls();
   const { formatWeekdayDate, formatTime } = useDateFormatter();
   const startTime = useStore(form.state, ({ values }) => getLocalStartTime(values.session));
-  const duration = useStore(form.state, ({ values }) => values.duration);
 
   function editStartTime() {
     const moveStart = (localTime: LocalTime) =>
@@ -24,15 +23,28 @@ export function TimeSection({ form, isReadOnly }: SectionProps) {
   }
 
   return (
+    <ListRow
+      title="Started"
+      value={`${formatWeekdayDate(startTime)}, ${formatTime(startTime)}`}
+      leading={<IconTile icon={Calendar03Icon} />}
+      hasChevron={!isReadOnly}
+      onPress={isReadOnly ? undefined : editStartTime}
+    />
+  );
+}
+
+function FormDurationRow({ form, isReadOnly }: SectionProps) {
+  const duration = useStore(form.state, ({ values }) => values.duration);
+  return (
+    <DurationRow input={duration} isReadOnly={isReadOnly} onChange={(input) => form.setValues({ duration: input })} />
+  );
+}
+
+export function TimeSection(props: SectionProps) {
+  return (
     <ListGroup>
-      <ListRow
-        title="Started"
-        value={`${formatWeekdayDate(startTime)}, ${formatTime(startTime)}`}
-        leading={<IconTile icon={Calendar03Icon} />}
-        hasChevron={!isReadOnly}
-        onPress={isReadOnly ? undefined : editStartTime}
-      />
-      <DurationRow input={duration} isReadOnly={isReadOnly} onChange={(input) => form.setValues({ duration: input })} />
+      <StartRow {...props} />
+      <FormDurationRow {...props} />
     </ListGroup>
   );
 }

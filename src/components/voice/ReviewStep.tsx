@@ -4,17 +4,19 @@ import { useStore } from 'zustand';
 
 import { LanguageBanner } from './LanguageBanner';
 import { ReviewList } from './ReviewList';
-import { ReviewPhotos } from './ReviewPhotos';
 import { ShownStepChoice } from './ShownStepChoice';
 import type { StepProps } from './stepProps';
 import { TranscriptRow } from './TranscriptRow';
 import { formatDuration } from '../../domain/duration';
 import { getDraftDurationSec } from '../../domain/voiceDraft';
 import { VOICE_LIST_NAMES } from '../../domain/voiceItems';
+import { MAX_VOICE_PHOTO_COUNT } from '../../domain/voiceLimits';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlayControls } from '../../hooks/useOverlay';
 import type { VoiceReviewStore } from '../../store/voiceReviewStore';
 import { DurationSheet } from '../session/DurationSheet';
+import { FormBanner } from '../sessionEdit/FormBanner';
+import { PhotosSection } from '../sessionEdit/PhotosSection';
 import { Button } from '../ui/Button';
 import { ChipButton } from '../ui/Chip';
 import { Header } from '../ui/Header';
@@ -61,13 +63,20 @@ export function ReviewStep({ capture, onSubmit }: StepProps) {
         }
       >
         <ScreenScrollView>
+          <FormBanner form={review.form} />
           <TranscriptRow review={review} />
           {!isEnglish && <LanguageBanner />}
           {VOICE_LIST_NAMES.map((listName) => (
             <ReviewList key={listName} review={review} listName={listName} />
           ))}
           <ShownStepChoice review={review} />
-          <ReviewPhotos review={review} />
+          <PhotosSection
+            form={review.form}
+            isReadOnly={false}
+            viewerTitle="Voice capture"
+            maxCount={MAX_VOICE_PHOTO_COUNT}
+            onAdd={review.addPhotos}
+          />
         </ScreenScrollView>
       </Screen>
     </View>

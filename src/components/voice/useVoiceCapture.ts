@@ -13,7 +13,7 @@ export function useVoiceCapture(projectId: string): VoiceCaptureStore {
   useEffect(() => navigation.addListener('blur', capture.recorder.interruptRecording), [navigation, capture]);
   useEffect(() => {
     capture.openCapture();
-    return capture.closeCapture;
+    return capture.recorder.interruptRecording;
   }, [capture]);
 
   return capture;
