@@ -2,7 +2,7 @@ import type { CoreStores } from './coreStores';
 import { createPhotoImportQueue, type ImportTarget } from './photoImportQueue';
 import type { RecordingStore } from './recordingStore';
 
-/** Imports photos for every screen that picks them: into a session in progress here, into a form through `queue`. */
+/** Owns the app's one import queue, which forms use too, and adds picked images to a session in progress. */
 export function createPhotoImportStore(stores: CoreStores, recordingStore: RecordingStore) {
   const { getJournal, saveEdits } = stores.journalStore;
   const queue = createPhotoImportQueue(stores);

@@ -52,7 +52,7 @@ export function createSessionFormPhotos(
     );
   }
 
-  /** Brings the photos of a form that a kill interrupted up to date. Does nothing for any other form. */
+  /** After a kill, drops the photos without a file and resumes the imports. Does nothing for a new form. */
   function restorePhotos(): void {
     removeMissingPhotos();
     trackTask(queue.resumeImports(target));

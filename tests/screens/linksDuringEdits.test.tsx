@@ -24,6 +24,12 @@ async function typeInForm(text) {
   await fillField('Title', text);
 }
 
+async function typeInSessionEdit(text) {
+  await openTimeline();
+  await pressButton(/^Session 1,/);
+  await fillField('Notes', text);
+}
+
 async function typeInSheet(text) {
   await openTimeline();
   await pressButton('Photo 2');
@@ -33,6 +39,7 @@ async function typeInSheet(text) {
 
 describe.each([
   ['a form', typeInForm],
+  ['Session edit', typeInSessionEdit],
   ['a sheet above the photo viewer', typeInSheet],
 ])('a link while %s has unsaved text', (_, typeText) => {
   let device;

@@ -1,6 +1,7 @@
 import { fillField, loadDemoData, pressButton, saveRecords, test } from '../support/browser';
 import { buildProject } from '../support/builders';
 import { captureScreen } from '../support/captureScreen';
+import { restartPreview } from '../support/restartPreview';
 
 async function openDemoTimeline(page) {
   await loadDemoData(page);
@@ -47,4 +48,17 @@ test('session edit', async ({ page }) => {
   await fillField(page, 'Hours', '25');
   await pressButton(page, 'Back');
   await captureScreen(page, 'session-edit-discard');
+});
+
+test('restored session edit', async ({ page }) => {
+  await openDemoTimeline(page);
+  await pressButton(page, /^Session 12,/);
+  await fillField(page, 'Notes', 'Decals on. The left wheel needs another night to set.');
+  await restartPreview(page);
+  await captureScreen(page, 'session-edit-restored');
+  await page.evaluate(() => {
+    const { sessionActions, unsavedFormStore } = globalThis.benchnote.stores;
+    sessionActions.deleteSession(unsavedFormStore.getForms()[0].id);
+  });
+  await captureScreen(page, 'session-edit-deleted');
 });

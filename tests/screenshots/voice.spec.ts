@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { chooseFiles, fillField, pressButton, saveRecords, test } from '../support/browser';
 import { buildMaterialUse, buildNextStep, buildProject, buildSession } from '../support/builders';
 import { captureScreen } from '../support/captureScreen';
+import { restartPreview } from '../support/restartPreview';
 
 const PICTURE_PATHS = readdirSync('dev/demo/pictures')
   .filter((name) => name.endsWith('.jpg'))
@@ -71,6 +72,22 @@ test('review and save', async ({ page }) => {
   await pressButton(page, 'Save');
   await page.getByText('Session saved').waitFor();
   await captureScreen(page, 'voice-saved');
+});
+
+test('restored capture', async ({ page }) => {
+  await openCapture(page);
+  await page.getByText('aerial wire').waitFor();
+  await restartPreview(page);
+  await captureScreen(page, 'voice-typing-restored');
+  await pressButton(page, 'Review');
+  await chooseFiles(page, 'Library', PICTURE_PATHS.filter((path) => path.includes('spitfire')).slice(0, 2));
+  await page.getByRole('button', { name: 'Photo 2', exact: true }).waitFor();
+  await restartPreview(page);
+  await captureScreen(page, 'voice-review-restored');
+  await page.evaluate((projectId) => globalThis.benchnote.stores.projectActions.deleteProject(projectId), project.id);
+  await captureScreen(page, 'voice-review-deleted');
+  await page.getByRole('button', { name: 'Library' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'voice-review-photos');
 });
 
 test('nothing recorded', async ({ page }) => {

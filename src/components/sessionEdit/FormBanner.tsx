@@ -37,7 +37,7 @@ export function FormBanner({ form }: { form: SessionFormStore }) {
       icon={PencilEdit02Icon}
       tone="accent"
       title="Back where you left off"
-      message="Benchnote closed before you saved this. Carry on, and save when you’re ready."
+      message="Benchnote closed before you saved. What you added is below."
     />
   );
 }

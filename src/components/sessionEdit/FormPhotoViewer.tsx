@@ -17,7 +17,7 @@ export function createFormPhotoEditor(form: SessionFormStore): PhotoEditor {
   };
 }
 
-/** The viewer on the photos of Session edit. Its edits are part of the form, and wait for Save. */
+/** The viewer on the photos of a session form. Its edits are part of the form, and wait for Save. */
 export function FormPhotoViewer({
   form,
   isReadOnly,
