@@ -126,7 +126,7 @@ it('refuses a filter on the free tier', async () => {
 
 it('closes the open group when its last result is deleted', async () => {
   const { search, saveEdits } = await startSearch('canopy');
-  search.setOpenGroup('photos');
+  search.openGroup('photos');
 
   saveEdits({ photos: [{ ...photo, deletedAt: 1 }] });
   jest.runAllTimers();

@@ -141,7 +141,8 @@ export function createSearchStore({ journalStore, entitlementStore }: CoreStores
     setQuery,
     updateFilters: (changes: Partial<SearchFilters>) => setFilters({ ...state.getState().filters, ...changes }),
     clearFilters: () => setFilters(DEFAULT_FILTERS),
-    setOpenGroup: (openGroupName: GroupName | null) => state.setState({ openGroupName }),
+    openGroup: (openGroupName: GroupName) => state.setState({ openGroupName }),
+    closeGroup: () => state.setState({ openGroupName: null }),
     setExpandedMaterial: (expandedMaterialKey: string | null) => state.setState({ expandedMaterialKey }),
   };
 }

@@ -203,3 +203,11 @@ describe('after a lapse during the review', () => {
     });
   });
 });
+
+it('returns to the transcript on the Android back button', async () => {
+  const device = await openReview();
+
+  await act(() => device.system.pressBack());
+
+  expect(queryButton('Review')).toBeOnTheScreen();
+});

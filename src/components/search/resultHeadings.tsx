@@ -1,12 +1,10 @@
 import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon';
 import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { View } from 'react-native';
 
 import type { SearchProps } from './searchProps';
 import { formatCount, formatInteger } from '../../domain/text';
-import { useServices } from '../../hooks/useStores';
+import { useScreenBackPress } from '../../hooks/useBackPress';
 import type { GroupName } from '../../lib/search/resultItems';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -40,7 +38,7 @@ export function GroupHeading({ search, groupName, resultCount, isTruncated }: Gr
         <Touchable
           aria-label={`All ${countText} ${title.toLowerCase()}`}
           className="min-h-11 flex-row items-center gap-1 pl-3"
-          onPress={() => search.setOpenGroup(groupName)}
+          onPress={() => search.openGroup(groupName)}
         >
           <Text variant="label" color="accent" maxFontSizeMultiplier={1.5}>{`All ${countText}`}</Text>
           <Icon icon={ArrowRight01Icon} size={16} color="accent" />
@@ -57,12 +55,11 @@ export function GroupHeading({ search, groupName, resultCount, isTruncated }: Gr
 /** Stays above the full list of a group. Android's back button also returns to the overview. */
 export function OpenGroupHeader(props: GroupProps) {
   const { search } = props;
-  const { system } = useServices();
-  useFocusEffect(useCallback(() => system.onBackPress(() => search.setOpenGroup(null)), [system, search]));
+  useScreenBackPress(search.closeGroup);
 
   return (
     <View className="flex-row items-center pl-1.5 pr-4">
-      <IconButton icon={ArrowLeft01Icon} label="Back to all results" onPress={() => search.setOpenGroup(null)} />
+      <IconButton icon={ArrowLeft01Icon} label="Back to all results" onPress={search.closeGroup} />
       <View className="flex-1">
         <GroupHeading {...props} />
       </View>

@@ -7,6 +7,7 @@ import { FormBanner } from './FormBanner';
 import { NotesSection } from './NotesSection';
 import { PhotosSection } from './PhotosSection';
 import { ProjectSection } from './ProjectSection';
+import { SaveButton } from './SaveButton';
 import { TimeSection } from './TimeSection';
 import { useFormLifecycle } from './useFormLifecycle';
 import { useSaveForm } from './useSaveForm';
@@ -18,7 +19,6 @@ import { useStores } from '../../hooks/useStores';
 import { createSessionFormStore, type SessionFormStore } from '../../store/sessionFormStore';
 import { ProjectAccessBanner } from '../projects/ProjectAccessBanner';
 import { getSessionDeletionMessage } from '../session/getSessionDeletionMessage';
-import { Button } from '../ui/Button';
 import { useConfirm, useConfirmDiscard } from '../ui/ConfirmDialog';
 import { Header } from '../ui/Header';
 import { MenuButton } from '../ui/MenuButton';
@@ -40,7 +40,6 @@ export function SessionForm({ project, session }: { project: Project; session: S
   const [form] = useState(() => createSessionFormStore(stores, session));
   const [title] = useState(() => getSessionTitle(stores.journalStore.getJournal(), session));
   const saveForm = useSaveForm(form, form.saveForm);
-  const isSaving = useStore(form.state, ({ status }) => status === 'saving');
   // Work that has begun can always be finished: a session in progress, or an edit made before a lapse.
   const isLocked = useProjectAccess(project) === 'readOnly' && session.state === 'saved' && !form.isNewSession;
   const isReadOnly = useStore(form.state, ({ isEdited }) => isLocked && !isEdited);
@@ -75,7 +74,7 @@ export function SessionForm({ project, session }: { project: Project; session: S
       footer={
         !isReadOnly && (
           <ScreenFooter>
-            <Button label="Save" isBusy={isSaving} className="flex-1" onPress={saveForm} />
+            <SaveButton form={form} onPress={saveForm} />
           </ScreenFooter>
         )
       }

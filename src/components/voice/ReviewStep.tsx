@@ -1,4 +1,5 @@
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,14 +12,17 @@ import { formatDuration } from '../../domain/duration';
 import { getDraftDurationSec } from '../../domain/voiceDraft';
 import { VOICE_LIST_NAMES } from '../../domain/voiceItems';
 import { MAX_VOICE_PHOTO_COUNT } from '../../domain/voiceLimits';
+import { useScreenBackPress } from '../../hooks/useBackPress';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlayControls } from '../../hooks/useOverlay';
 import type { VoiceReviewStore } from '../../store/voiceReviewStore';
 import { DurationSheet } from '../session/DurationSheet';
 import { FormBanner } from '../sessionEdit/FormBanner';
 import { PhotosSection } from '../sessionEdit/PhotosSection';
+import { SaveButton } from '../sessionEdit/SaveButton';
 import { Button } from '../ui/Button';
 import { ChipButton } from '../ui/Chip';
+import { DeferredMount } from '../ui/DeferredMount';
 import { Header } from '../ui/Header';
 import { Screen, ScreenFooter } from '../ui/Screen';
 import { ScreenScrollView } from '../ui/ScreenScrollView';
@@ -40,15 +44,24 @@ function DurationButton({ review }: { review: VoiceReviewStore }) {
   );
 }
 
+/** Blocks touches during Save, which has already read the draft while it waits for photos. */
+function EditGuard({ review, children }: { review: VoiceReviewStore; children: ReactNode }) {
+  const isEditing = useStore(review.form.state, ({ status }) => status === 'editing');
+  return (
+    <View collapsable={false} className="flex-1" style={{ pointerEvents: isEditing ? 'auto' : 'none' }}>
+      {children}
+    </View>
+  );
+}
+
 export function ReviewStep({ capture, onSubmit }: StepProps) {
   const { review } = capture;
   const goBack = useGoBack();
   const isEnglish = useStore(review.state, (draft) => draft.isEnglish);
-  const isSaving = useStore(review.form.state, ({ status }) => status !== 'editing');
+  useScreenBackPress(capture.closeReview);
 
   return (
-    // Save has already read the draft while it waits for photos, so a later edit would be lost.
-    <View className="flex-1" style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
+    <EditGuard review={review}>
       <Screen
         header={
           <Header title="Review" subtitle="Nothing is saved yet" onBack={capture.closeReview}>
@@ -58,27 +71,29 @@ export function ReviewStep({ capture, onSubmit }: StepProps) {
         footer={
           <ScreenFooter>
             <Button label="Discard" variant="outline" className="flex-1" onPress={goBack} />
-            <Button label="Save" isBusy={isSaving} className="flex-1" onPress={onSubmit} />
+            <SaveButton form={review.form} onPress={onSubmit} />
           </ScreenFooter>
         }
       >
-        <ScreenScrollView>
-          <FormBanner form={review.form} />
-          <TranscriptRow review={review} />
-          {!isEnglish && <LanguageBanner />}
-          {VOICE_LIST_NAMES.map((listName) => (
-            <ReviewList key={listName} review={review} listName={listName} />
-          ))}
-          <ShownStepChoice review={review} />
-          <PhotosSection
-            form={review.form}
-            isReadOnly={false}
-            viewerTitle="Voice capture"
-            maxCount={MAX_VOICE_PHOTO_COUNT}
-            onAdd={review.addPhotos}
-          />
-        </ScreenScrollView>
+        <DeferredMount>
+          <ScreenScrollView>
+            <FormBanner form={review.form} />
+            <TranscriptRow review={review} />
+            {!isEnglish && <LanguageBanner />}
+            {VOICE_LIST_NAMES.map((listName) => (
+              <ReviewList key={listName} review={review} listName={listName} />
+            ))}
+            <ShownStepChoice review={review} />
+            <PhotosSection
+              form={review.form}
+              isReadOnly={false}
+              viewerTitle="Voice capture"
+              maxCount={MAX_VOICE_PHOTO_COUNT}
+              onAdd={review.addPhotos}
+            />
+          </ScreenScrollView>
+        </DeferredMount>
       </Screen>
-    </View>
+    </EditGuard>
   );
 }
