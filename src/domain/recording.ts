@@ -47,14 +47,16 @@ export function isDraftAbandoned(session: Session, nowMs: number): boolean {
   return nowMs - session.updatedAt >= DAY_MS;
 }
 
-/** Returns the first input whose typed text Finish cannot include unchanged, or `null`. */
-export function findInvalidInput(recording: Recording, session: Session): RecordingInputName | null {
+/** Returns the inputs whose typed text cannot be saved unchanged. */
+export function getInvalidInputs(recording: Recording, session: Session): RecordingInputName[] {
   const { noteText, materialInput, issueText, nextStepText } = recording;
-  if (getFieldError('notes', joinNotes([session.notes, noteText])) !== null) return 'note';
-  if (materialInput.name.trim() !== '' && parseMaterialInput(materialInput) === null) return 'material';
-  if (issueText.trim() !== '' && getFieldError('issue', collapseWhitespace(issueText)) !== null) return 'issue';
-  if (getFieldError('nextStep', collapseWhitespace(nextStepText)) !== null) return 'nextStep';
-  return null;
+  const inputNames: RecordingInputName[] = [];
+  if (getFieldError('notes', joinNotes([session.notes, noteText])) !== null) inputNames.push('note');
+  if (materialInput.name.trim() !== '' && parseMaterialInput(materialInput) === null) inputNames.push('material');
+  if (issueText.trim() !== '' && getFieldError('issue', collapseWhitespace(issueText)) !== null)
+    inputNames.push('issue');
+  if (getFieldError('nextStep', collapseWhitespace(nextStepText)) !== null) inputNames.push('nextStep');
+  return inputNames;
 }
 
 interface FinishContext {
@@ -79,25 +81,33 @@ function getNextStepEdits(
   return { ...edits, nextSteps: [...(edits.nextSteps ?? []), nextStep] };
 }
 
-/** Returns the edits that save a draft, including text typed but not yet added. Call `findInvalidInput` first. */
-export function getFinishEdits(recording: Recording, session: Session, context: FinishContext): RecordSet {
-  const { nowMs, createId } = context;
+/** Returns the edits that add to `session` the valid text typed but not yet added, and the change to the next step. */
+export function getPendingInputEdits(recording: Recording, session: Session, context: FinishContext): RecordSet {
+  const { createId } = context;
+  const invalidInputs = getInvalidInputs(recording, session);
   const material = parseMaterialInput(recording.materialInput);
   const issueText = collapseWhitespace(recording.issueText);
+  const hasNote = recording.noteText.trim() !== '' && !invalidInputs.includes('note');
+  const hasIssue = issueText !== '' && !invalidInputs.includes('issue');
+
+  return {
+    ...(invalidInputs.includes('nextStep') ? {} : getNextStepEdits(recording, session.projectId, context)),
+    sessions: hasNote ? [{ ...session, notes: joinNotes([session.notes, recording.noteText]) }] : [],
+    materialUses: material === null ? [] : [createMaterialUse({ id: createId(), sessionId: session.id, ...material })],
+    issues: hasIssue ? [createIssue({ id: createId(), sessionId: session.id, text: issueText })] : [],
+  };
+}
+
+/** Returns the edits that save a draft with its pending inputs. Check `getInvalidInputs` first: those are omitted. */
+export function getFinishEdits(recording: Recording, session: Session, context: FinishContext): RecordSet {
+  const inputEdits = getPendingInputEdits(recording, session, context);
   const savedSession: Session = {
-    ...session,
+    ...(inputEdits.sessions?.[0] ?? session),
     state: 'saved',
-    endedAt: Math.max(nowMs, session.startedAt),
-    durationSec: getElapsedSec(recording.timer, nowMs),
-    notes: joinNotes([session.notes, recording.noteText]),
+    endedAt: Math.max(context.nowMs, session.startedAt),
+    durationSec: getElapsedSec(recording.timer, context.nowMs),
     // Another device may have deleted the project, and so this draft, during the session.
     deletedAt: null,
   };
-
-  return {
-    ...getNextStepEdits(recording, session.projectId, context),
-    sessions: [savedSession],
-    materialUses: material === null ? [] : [createMaterialUse({ id: createId(), sessionId: session.id, ...material })],
-    issues: issueText === '' ? [] : [createIssue({ id: createId(), sessionId: session.id, text: issueText })],
-  };
+  return { ...inputEdits, sessions: [savedSession] };
 }

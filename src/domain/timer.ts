@@ -37,6 +37,18 @@ export function resumeTimer(timer: Timer, nowMs: number): Timer {
   return { ...pauseTimer(timer, nowMs), intervalStartedAt: nowMs };
 }
 
+/** Starts a new running interval at `nowMs`, so that a later backward move of the clock loses none of the time so far. */
+export function checkpointTimer(timer: Timer, nowMs: number): Timer {
+  if (timer.intervalStartedAt === null) return timer;
+  const intervalMs = nowMs - timer.intervalStartedAt;
+  return {
+    accumulatedMs: timer.accumulatedMs + Math.max(0, intervalMs),
+    intervalStartedAt: nowMs,
+    // A negative intervalMs is a clock change, which must move lastActivityAt too.
+    lastActivityAt: timer.lastActivityAt + Math.min(0, intervalMs),
+  };
+}
+
 /** Replaces the elapsed time. A running timer continues from `elapsedSec`. */
 export function setElapsedSec(timer: Timer, elapsedSec: number, nowMs: number): Timer {
   const intervalStartedAt = isTimerRunning(timer) ? nowMs : null;
@@ -45,6 +57,9 @@ export function setElapsedSec(timer: Timer, elapsedSec: number, nowMs: number): 
 
 /** Returns the elapsed time at the last activity if the timer has since run for four hours or more, else `null`. */
 export function getElapsedSecBeforeIdle(timer: Timer, nowMs: number): number | null {
-  const isIdle = isTimerRunning(timer) && nowMs - timer.lastActivityAt >= IDLE_THRESHOLD_MS;
-  return isIdle ? getElapsedSec(timer, timer.lastActivityAt) : null;
+  const { accumulatedMs, intervalStartedAt, lastActivityAt } = timer;
+  if (intervalStartedAt === null || nowMs - lastActivityAt < IDLE_THRESHOLD_MS) return null;
+  // The timer has run without a pause since lastActivityAt, which precedes intervalStartedAt after a checkpoint.
+  const elapsedMs = accumulatedMs + lastActivityAt - intervalStartedAt;
+  return Math.min(MAX_DURATION_SEC, Math.floor(elapsedMs / SECOND_MS));
 }

@@ -33,7 +33,7 @@ export async function loadAppStores(services: Services) {
     widgetStore: createWidgetStore(coreStores),
     unsavedFormStore: createUnsavedFormStore(coreStores.storageStore),
     projectActions: createProjectActions(coreStores),
-    sessionActions: createSessionActions(coreStores),
+    sessionActions: createSessionActions(coreStores, recordingStore),
     entryActions: createEntryActions(coreStores, recordingStore),
     recordingActions: createRecordingActions(coreStores, recordingStore),
   };

@@ -1,6 +1,6 @@
 import { buildProject, TEST_NOW } from '../../tests/support/builders';
 import { createTestStores } from '../../tests/support/testDevice';
-import { HOUR_MS } from '../domain/time';
+import { HOUR_MS, MINUTE_MS } from '../domain/time';
 import { isTimerRunning } from '../domain/timer';
 
 const [project, otherProject] = [buildProject(), buildProject()];
@@ -78,4 +78,40 @@ it('remembers the idle time of a timer that is paused before the user is asked a
   stores.recordingActions.pauseRecording(sessionId);
 
   expect(stores.recordingStore.getRecording(sessionId).elapsedSecBeforeIdle).toBe(3600);
+});
+
+it('keeps the recorded time when the clock is set back during the session', () => {
+  const sessionId = stores.recordingActions.startWork(project.id);
+  const stopAutosave = stores.recordingStore.startAutosave();
+  jest.advanceTimersByTime(40 * MINUTE_MS);
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  jest.advanceTimersByTime(10 * MINUTE_MS);
+  stopAutosave();
+
+  stores.recordingActions.finishRecording(sessionId);
+
+  // The 10 s between the clock change and the next autosave are not counted.
+  expect(getSessions()).toMatchObject([{ durationSec: 2990 }]);
+});
+
+it('counts the edit of a note as the last activity before an idle period', () => {
+  const sessionId = stores.recordingActions.startWork(project.id);
+  jest.setSystemTime(TEST_NOW + 70 * MINUTE_MS);
+  stores.sessionActions.updateNotes(sessionId, () => 'Primed');
+  jest.setSystemTime(TEST_NOW + 13 * HOUR_MS);
+
+  stores.recordingStore.saveDraft(sessionId);
+
+  expect(stores.recordingStore.getRecording(sessionId).elapsedSecBeforeIdle).toBe(4200);
+});
+
+it('adds the typed note and next step to a draft that another device saved', async () => {
+  const sessionId = stores.recordingActions.startWork(project.id);
+  stores.entryActions.setInputs(sessionId, { noteText: 'Primed', nextStepText: 'Glue base' });
+
+  stores.journalStore.applyChanges({ sessions: [{ ...getSessions()[0], state: 'saved', durationSec: 900 }] });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getSessions()).toMatchObject([{ notes: 'Primed', durationSec: 900 }]);
+  expect(stores.journalStore.getJournal().getNextSteps(project.id)).toMatchObject([{ text: 'Glue base' }]);
 });

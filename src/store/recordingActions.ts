@@ -3,7 +3,7 @@ import type { Undo } from './journalStore';
 import type { RecordingStore } from './recordingStore';
 import { canAddSession } from '../domain/gates';
 import { createSession } from '../domain/recordFactories';
-import { createRecording, findInvalidInput, getFinishEdits, type RecordingInputName } from '../domain/recording';
+import { createRecording, getFinishEdits, getInvalidInputs, type RecordingInputName } from '../domain/recording';
 import { getDeviceUtcOffsetMin } from '../domain/time';
 import { getElapsedSec, isTimerRunning, pauseTimer, resumeTimer, setElapsedSec } from '../domain/timer';
 
@@ -78,10 +78,11 @@ export function createRecordingActions(stores: CoreStores, recordingStore: Recor
     const session = journal.getSession(sessionId);
     if (recording === undefined || session === undefined) return { status: 'notRecording' };
 
-    const inputName = findInvalidInput(recording, session);
-    if (inputName !== null) return { status: 'invalidInput', inputName };
+    const [inputName] = getInvalidInputs(recording, session);
+    if (inputName !== undefined) return { status: 'invalidInput', inputName };
 
     const context = { journal, nowMs: services.getCurrentTime(), createId: services.createId };
+    recordingStore.removeRecording(sessionId);
     const undoEdits = journalStore.saveEdits(getFinishEdits(recording, session, context));
     services.system.playHaptic('success');
 

@@ -1,8 +1,8 @@
 import type { CoreStores } from './coreStores';
 import { startPeriodicTask } from './periodicTask';
-import type { Recording } from '../domain/recording';
+import { findRunningSessionId, getPendingInputEdits, type Recording } from '../domain/recording';
 import { SECOND_MS } from '../domain/time';
-import { getElapsedSec, getElapsedSecBeforeIdle } from '../domain/timer';
+import { checkpointTimer, getElapsedSec, getElapsedSecBeforeIdle } from '../domain/timer';
 
 const AUTOSAVE_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -31,14 +31,17 @@ export function createRecordingStore({ services, storageStore, journalStore }: C
       journalStore.saveEdits({ sessions: [{ ...session, durationSec }] });
   }
 
-  function detectIdleTime(recording: Recording, nowMs: number): Recording {
-    const elapsedSecBeforeIdle = recording.elapsedSecBeforeIdle ?? getElapsedSecBeforeIdle(recording.timer, nowMs);
-    return elapsedSecBeforeIdle === recording.elapsedSecBeforeIdle ? recording : { ...recording, elapsedSecBeforeIdle };
+  function checkpointRecording(recording: Recording, nowMs: number): Recording {
+    const timer = checkpointTimer(recording.timer, nowMs);
+    const elapsedSecBeforeIdle = recording.elapsedSecBeforeIdle ?? getElapsedSecBeforeIdle(timer, nowMs);
+    return { ...recording, timer, elapsedSecBeforeIdle };
   }
 
+  const getOtherRecordings = (sessionId: string) => getRecordings().filter((other) => other.sessionId !== sessionId);
+  const removeRecording = (sessionId: string) => state.setState({ recordings: getOtherRecordings(sessionId) });
+
   function putRecording(recording: Recording): void {
-    const otherRecordings = getRecordings().filter(({ sessionId }) => sessionId !== recording.sessionId);
-    state.setState({ recordings: [...otherRecordings, recording] });
+    state.setState({ recordings: [...getOtherRecordings(recording.sessionId), recording] });
   }
 
   /** Applies a user action. An idle period that the action ends is recorded first, so the user is still asked about it. */
@@ -47,7 +50,7 @@ export function createRecordingStore({ services, storageStore, journalStore }: C
     if (storedRecording === undefined) return;
 
     const nowMs = services.getCurrentTime();
-    const recording = detectIdleTime(storedRecording, nowMs);
+    const recording = checkpointRecording(storedRecording, nowMs);
     putRecording({
       ...recording,
       timer: { ...recording.timer, lastActivityAt: nowMs },
@@ -58,20 +61,34 @@ export function createRecordingStore({ services, storageStore, journalStore }: C
   /** Applies a user action, as `updateRecording` does, and also writes the elapsed time to the draft session. */
   function saveDraft(sessionId: string, getFields: GetRecordingFields = () => ({})): void {
     updateRecording(sessionId, getFields);
-    getRecordings().forEach(saveDuration);
+    const recording = getRecording(sessionId);
+    if (recording !== undefined) saveDuration(recording);
   }
 
   function autosaveDrafts(): void {
-    const storedRecordings = getRecordings();
-    const recordings = storedRecordings.map((recording) => detectIdleTime(recording, services.getCurrentTime()));
-    if (recordings.some((recording, index) => recording !== storedRecordings[index])) state.setState({ recordings });
+    const recordings = getRecordings().map((recording) => checkpointRecording(recording, services.getCurrentTime()));
+    if (findRunningSessionId(recordings) !== undefined) state.setState({ recordings });
     recordings.forEach(saveDuration);
   }
 
-  /** A draft ends when it is finished or deleted, on this device or another. */
+  function savePendingInputs(recording: Recording): void {
+    const session = getDraft(recording);
+    const context = {
+      journal: journalStore.getJournal(),
+      nowMs: services.getCurrentTime(),
+      createId: services.createId,
+    };
+    if (session !== undefined) journalStore.saveEdits(getPendingInputEdits(recording, session, context));
+  }
+
+  /** Handles a draft that was deleted, or that another device saved without this device's typed text and next step. */
   function removeEndedRecordings(): void {
-    const recordings = getRecordings().filter((recording) => getDraft(recording)?.state === 'draft');
-    if (recordings.length !== getRecordings().length) state.setState({ recordings });
+    for (const recording of getRecordings()) {
+      if (getDraft(recording)?.state === 'draft') continue;
+      removeRecording(recording.sessionId);
+      // A write during this notification would replace lastChanges before the journal's other subscribers read it.
+      queueMicrotask(() => savePendingInputs(recording));
+    }
   }
 
   removeEndedRecordings();
@@ -84,6 +101,7 @@ export function createRecordingStore({ services, storageStore, journalStore }: C
     getProjectRecording: (projectId: string) =>
       getRecordings().find((recording) => getDraft(recording)?.projectId === projectId),
     putRecording,
+    removeRecording,
     updateRecording,
     saveDraft,
     setKeepsScreenOn: (keepsScreenOn: boolean) => state.setState({ keepsScreenOn }),
