@@ -16,8 +16,9 @@ export function getOpenSteps(journal: Journal, project: Project): OpenStep[] {
   return project.nextStep === null ? recordSteps : [...recordSteps, { nextStepId: null, text: project.nextStep }];
 }
 
+/** `Project.nextStep` has no id, so its text identifies it. */
 export function isSameStep(left: OpenStep, right: OpenStep | null): boolean {
-  return left.nextStepId === right?.nextStepId && left.text === right.text;
+  return left.nextStepId === right?.nextStepId && (left.nextStepId !== null || left.text === right.text);
 }
 
 function findStepRecord(journal: Journal, step: OpenStep | null) {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -16,6 +17,9 @@ import { useJournalValue } from '../hooks/useJournal';
 import { useScreenRecord } from '../hooks/useScreenRecord';
 import type { ScreenProps } from '../navigation/routes';
 
+/** The scroll offset at which the time on the timer card passes under the header. */
+const TIMER_HIDDEN_OFFSET = 56;
+
 /** Selects only the fields that an autosave leaves unchanged, so an autosave does not render the screen. */
 function selectDraft(journal: Journal, sessionId: string) {
   const session = journal.getSession(sessionId);
@@ -28,16 +32,17 @@ export function LiveSessionScreen({ route }: ScreenProps<'LiveSession'>) {
   const { sessionId } = route.params;
   const draft = useScreenRecord(useJournalValue(useShallow((journal) => selectDraft(journal, sessionId))));
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [isTimerHidden, setIsTimerHidden] = useState(false);
   useIdlePrompt(sessionId);
   if (draft === undefined) return null;
 
   const ids = { sessionId, projectId: draft.projectId };
   return (
     <Screen
-      header={<LiveHeader {...ids} startTime={draft.startTime} hasTimer={isKeyboardOpen} />}
+      header={<LiveHeader {...ids} startTime={draft.startTime} hasTimer={isKeyboardOpen || isTimerHidden} />}
       footer={<Composer {...ids} isCompact={isKeyboardOpen} />}
     >
-      <LiveScrollView sessionId={sessionId}>
+      <LiveScrollView onOffsetChange={(offset) => setIsTimerHidden(offset > TIMER_HIDDEN_OFFSET)}>
         {!isKeyboardOpen && <TimerCard sessionId={sessionId} />}
         <LiveNextSteps {...ids} />
         <LivePhotoGrid {...ids} />

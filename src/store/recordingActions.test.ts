@@ -1,4 +1,4 @@
-import { buildProject, TEST_NOW } from '../../tests/support/builders';
+import { buildNextStep, buildProject, TEST_NOW } from '../../tests/support/builders';
 import { createTestStores } from '../../tests/support/testDevice';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';
 import { isTimerRunning } from '../domain/timer';
@@ -114,4 +114,17 @@ it('adds the typed note and next step to a draft that another device saved', asy
 
   expect(getSessions()).toMatchObject([{ notes: 'Primed', durationSec: 900 }]);
   expect(stores.journalStore.getJournal().getNextSteps(project.id)).toMatchObject([{ text: 'Glue base' }]);
+});
+
+it('completes the checked step at Finish although its text was edited meanwhile', () => {
+  const nextStep = buildNextStep(project, 'Mat coat');
+  const completedStep = { nextStepId: nextStep.id, text: 'Mat coat' };
+  stores.journalStore.applyChanges({ nextSteps: [nextStep] });
+  const sessionId = stores.recordingActions.startWork(project.id);
+  stores.entryActions.setInputs(sessionId, { completedStep });
+  stores.projectActions.setStepText(project.id, completedStep, 'Matt coat');
+
+  stores.recordingActions.finishRecording(sessionId);
+
+  expect(stores.journalStore.getJournal().getNextSteps(project.id)).toMatchObject([{ text: 'Matt coat', done: true }]);
 });

@@ -1,6 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { fillField, loadDemoData, pressButton, saveRecords, setSafeAreaInsets, test } from '../support/browser';
+import {
+  chooseFiles,
+  fillField,
+  loadDemoData,
+  pressButton,
+  saveRecords,
+  setSafeAreaInsets,
+  test,
+} from '../support/browser';
 import { buildProject } from '../support/builders';
 import { enlargeText } from '../support/largeText';
 
@@ -13,6 +21,37 @@ test('Resume shows the next step, last session and recent materials without scro
 
   await expect(page.getByRole('checkbox', { name: /^Done/ })).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('Masking tape')).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('Session (live) with more notes than fit on the screen', () => {
+  test.beforeEach(async ({ page }) => {
+    await saveRecords(page, { projects: [buildProject()] });
+    await pressButton(page, /^Start session on/);
+    for (let noteNumber = 1; noteNumber <= 12; noteNumber++) {
+      await fillField(page, 'Note', `Note ${noteNumber}`);
+      await pressButton(page, 'Add note');
+    }
+    await expect(page.getByText('Note 12')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('shows the time and Pause in the header', async ({ page }) => {
+    await expect(page.getByRole('timer').first()).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: 'Pause' }).first()).toBeInViewport({ ratio: 1 });
+  });
+
+  test('scrolls to an added material', async ({ page }) => {
+    await pressButton(page, 'Material');
+    await fillField(page, 'Name', 'Primer');
+    await pressButton(page, 'Add');
+
+    await expect(page.getByRole('button', { name: 'Options for Primer' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('scrolls to an added photo', async ({ page }) => {
+    await chooseFiles(page, 'Photo', ['dev/demo/pictures/table-top.jpg']);
+
+    await expect(page.getByRole('button', { name: 'Photo 1' })).toBeInViewport({ ratio: 0.9 });
+  });
 });
 
 test.describe('Session (live) at 320 pt with 200% text and an 80-character title', () => {

@@ -135,6 +135,20 @@ describe('the next step', () => {
       ['Matt coat', false],
     ]);
   });
+
+  it('marks the shown step done when it is saved blank with that box checked', async () => {
+    await fillField('What comes next?', '');
+
+    expect(await finishAndReadSteps()).toEqual([['Matt coat', true]]);
+  });
+
+  it('reopens the shown step when it is removed', async () => {
+    await pressButton('Save');
+
+    await pressButton('Remove next step');
+
+    expect(screen.getByRole('checkbox', { name: 'Done: Matt coat' })).not.toBeChecked();
+  });
 });
 
 describe('Finish', () => {

@@ -1,5 +1,6 @@
 import Note01Icon from '@hugeicons/core-free-icons/Note01Icon';
 
+import { LiveItem } from './LiveScrollView';
 import { getFieldError } from '../../domain/fieldSchemas';
 import { replaceNote, splitNotes } from '../../domain/notes';
 import { useJournalValue } from '../../hooks/useJournal';
@@ -69,24 +70,30 @@ export function LiveEntryList({ sessionId, projectId }: { sessionId: string; pro
   return (
     <ListGroup>
       {materialUses.map((materialUse) => (
-        <SlideIn key={materialUse.id}>
-          <MaterialRow
-            projectId={projectId}
-            materialUse={materialUse}
-            onSave={sessionActions.saveMaterialUse}
-            onRemove={sessionActions.removeMaterialUse}
-          />
-        </SlideIn>
+        <LiveItem key={materialUse.id}>
+          <SlideIn>
+            <MaterialRow
+              projectId={projectId}
+              materialUse={materialUse}
+              onSave={sessionActions.saveMaterialUse}
+              onRemove={sessionActions.removeMaterialUse}
+            />
+          </SlideIn>
+        </LiveItem>
       ))}
       {issues.map((issue) => (
-        <SlideIn key={issue.id}>
-          <IssueRow issue={issue} onSave={sessionActions.saveIssue} onRemove={sessionActions.removeIssue} />
-        </SlideIn>
+        <LiveItem key={issue.id}>
+          <SlideIn>
+            <IssueRow issue={issue} onSave={sessionActions.saveIssue} onRemove={sessionActions.removeIssue} />
+          </SlideIn>
+        </LiveItem>
       ))}
       {splitNotes(notes).map((text, lineIndex) => (
-        <SlideIn key={lineIndex}>
-          <NoteRow sessionId={sessionId} notes={notes} lineIndex={lineIndex} text={text} />
-        </SlideIn>
+        <LiveItem key={lineIndex}>
+          <SlideIn>
+            <NoteRow sessionId={sessionId} notes={notes} lineIndex={lineIndex} text={text} />
+          </SlideIn>
+        </LiveItem>
       ))}
     </ListGroup>
   );

@@ -6,6 +6,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { ElapsedTime } from './ElapsedTime';
+import { TimerToggleButton } from './TimerToggleButton';
 import { useFinishSession } from './useFinishSession';
 import { getDayNumber, type LocalTime } from '../../domain/time';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -55,7 +56,7 @@ interface LiveHeaderProps {
   sessionId: string;
   projectId: string;
   startTime: LocalTime;
-  /** Shows the elapsed time in place of the start time. */
+  /** Shows the elapsed time in place of the start time, and the pause button. */
   hasTimer: boolean;
 }
 
@@ -75,6 +76,7 @@ export function LiveHeader({ sessionId, projectId, startTime, hasTimer }: LiveHe
       backIcon={ArrowDown01Icon}
       backLabel="Minimize"
     >
+      {hasTimer && <TimerToggleButton sessionId={sessionId} />}
       <LiveMenu sessionId={sessionId} />
       <Button label="Finish" variant="inverse" isCompact className="mr-2.5 min-w-20" onPress={finishSession} />
     </Header>

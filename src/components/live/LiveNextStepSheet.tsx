@@ -18,7 +18,7 @@ export function LiveNextStepSheet({ recording, projectId }: { recording: Recordi
   function saveChange(nextStepText: string, isChecked: boolean) {
     typedText.current = nextStepText;
     setCompletesShownStep(isChecked);
-    // Without a new step, the shown one stays done only if the user had checked it on the card.
+    // If the sheet is dismissed without text, the shown step stays done only if the user had checked it on the card.
     const stepWithoutText = isFirstEdit ? recording.completedStep : null;
     const checkedStep = nextStepText.trim() === '' ? stepWithoutText : shownStep;
     entryActions.setInputs(recording.sessionId, { nextStepText, completedStep: isChecked ? checkedStep : null });
@@ -28,7 +28,12 @@ export function LiveNextStepSheet({ recording, projectId }: { recording: Recordi
     <NextStepSheet
       initialText={recording.nextStepText}
       onChangeText={(text) => saveChange(text, completesShownStep)}
-      onSubmit={(text) => saveChange(text, completesShownStep)}
+      onSubmit={(nextStepText) =>
+        entryActions.setInputs(recording.sessionId, {
+          nextStepText,
+          completedStep: completesShownStep ? shownStep : null,
+        })
+      }
     >
       {shownStep !== null && (
         <ListGroup>

@@ -1,5 +1,6 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 
+import { LiveItem } from './LiveScrollView';
 import { useEntrySheets } from './useEntrySheets';
 import { isSameStep } from '../../domain/nextSteps';
 import { useRecordingValue } from '../../hooks/useRecording';
@@ -22,9 +23,10 @@ export function LiveNextSteps({ sessionId, projectId }: { sessionId: string; pro
     entryActions.setInputs(sessionId, { completedStep: isDone ? null : shownStep });
   }
 
+  /** Also reopens the shown step, which adding the new one marked done. */
   function removeNewStep() {
-    entryActions.setInputs(sessionId, { nextStepText: '' });
-    toastStore.showInfo('Next step removed', () => entryActions.setInputs(sessionId, { nextStepText }));
+    entryActions.setInputs(sessionId, { nextStepText: '', completedStep: null });
+    toastStore.showInfo('Next step removed', () => entryActions.setInputs(sessionId, { nextStepText, completedStep }));
   }
 
   return (
@@ -38,20 +40,22 @@ export function LiveNextSteps({ sessionId, projectId }: { sessionId: string; pro
         />
       )}
       {nextStepText !== '' && (
-        <NextStepCard
-          label="Next time"
-          text={nextStepText}
-          action={
-            <IconButton
-              icon={Cancel01Icon}
-              label="Remove next step"
-              color="secondary"
-              className="mr-1.5"
-              onPress={removeNewStep}
-            />
-          }
-          onPress={() => openEntrySheet('nextStep')}
-        />
+        <LiveItem>
+          <NextStepCard
+            label="Next time"
+            text={nextStepText}
+            action={
+              <IconButton
+                icon={Cancel01Icon}
+                label="Remove next step"
+                color="secondary"
+                className="mr-1.5"
+                onPress={removeNewStep}
+              />
+            }
+            onPress={() => openEntrySheet('nextStep')}
+          />
+        </LiveItem>
       )}
     </>
   );

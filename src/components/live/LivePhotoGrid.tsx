@@ -1,6 +1,8 @@
 import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { LiveItem } from './LiveScrollView';
 import { useJournalValue } from '../../hooks/useJournal';
 import { useStores } from '../../hooks/useStores';
 import { PhotoTile } from '../photos/PhotoTile';
@@ -16,6 +18,14 @@ export function LivePhotoGrid({ sessionId, projectId }: { sessionId: string; pro
   const pendingPhotos = useStore(photoImportStore.state, (state) => state.imports).filter(
     (photoImport) => photoImport.sessionId === sessionId && !photos.some(({ id }) => id === photoImport.id),
   );
+  const libraryTile = (
+    <AddPhotoTile
+      icon={Image02Icon}
+      label="Library"
+      onPress={() => photoImportStore.importPhotos(sessionId, pickFromLibrary)}
+    />
+  );
+  if (photos.length === 0 && pendingPhotos.length === 0) return <View className="h-24">{libraryTile}</View>;
 
   return (
     <PhotoTileGrid>
@@ -29,13 +39,11 @@ export function LivePhotoGrid({ sessionId, projectId }: { sessionId: string; pro
         />
       ))}
       {pendingPhotos.map((photo) => (
-        <PendingPhotoTile key={photo.id} photo={photo} />
+        <LiveItem key={photo.id} className="flex-1">
+          <PendingPhotoTile photo={photo} />
+        </LiveItem>
       ))}
-      <AddPhotoTile
-        icon={Image02Icon}
-        label="Library"
-        onPress={() => photoImportStore.importPhotos(sessionId, pickFromLibrary)}
-      />
+      {libraryTile}
     </PhotoTileGrid>
   );
 }

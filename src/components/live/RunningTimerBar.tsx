@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { ElapsedTime } from './ElapsedTime';
 import { TimerToggleButton } from './TimerToggleButton';
 import { findRunningSessionId } from '../../domain/recording';
-import { useJournalValue } from '../../hooks/useJournal';
 import { useIsTimerRunning } from '../../hooks/useRecording';
+import { useSessionProject } from '../../hooks/useSessionProject';
 import { useStores } from '../../hooks/useStores';
 import { ProjectCover } from '../projects/ProjectCover';
 import { Text } from '../ui/Text';
@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable';
 export function RecordingBar({ sessionId }: { sessionId: string }) {
   const navigation = useNavigation();
   const isRunning = useIsTimerRunning(sessionId);
-  const project = useJournalValue((journal) => journal.getProject(journal.getSession(sessionId)?.projectId ?? ''));
+  const project = useSessionProject(sessionId);
   if (project === undefined) return null;
 
   return (

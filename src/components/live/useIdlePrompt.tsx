@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { formatDuration } from '../../domain/duration';
 import { useCurrentOverlay, useOverlayControls } from '../../hooks/useOverlay';
 import { useRecordingValue } from '../../hooks/useRecording';
+import { useSessionProject } from '../../hooks/useSessionProject';
 import { useStores } from '../../hooks/useStores';
 import { DurationSheet } from '../session/DurationSheet';
 import { IconTile } from '../ui/IconTile';
@@ -17,6 +18,7 @@ function IdleSheet({ sessionId, elapsedSecBeforeIdle }: { sessionId: string; ela
   const { recordingActions } = useStores();
   const { openOverlay } = useOverlayControls();
   const { closeOverlay } = useCurrentOverlay();
+  const project = useSessionProject(sessionId);
 
   function stopTimerAt(elapsedSec: number) {
     closeOverlay();
@@ -32,7 +34,7 @@ function IdleSheet({ sessionId, elapsedSecBeforeIdle }: { sessionId: string; ela
   return (
     <Sheet
       title="Your timer kept running"
-      description="Nothing was added for hours. How long did you work?"
+      description={project && `Nothing was added to “${project.title}” for hours. How long did you work?`}
       onDismiss={keepAllTime}
     >
       <ListGroup>
