@@ -18,6 +18,10 @@ export function countPhotos(journal: Journal, sessions: readonly Session[]): num
   return sessions.reduce((photoCount, session) => photoCount + journal.getPhotos(session.id).length, 0);
 }
 
+export function getNextPhotoOrder(journal: Journal, sessionId: string): number {
+  return (journal.getPhotos(sessionId).at(-1)?.order ?? -1) + 1;
+}
+
 /** Returns "Session 12", numbering the project's saved sessions from the oldest. */
 export function getSessionTitle(journal: Journal, session: Session): string {
   if (session.state === 'draft') return 'Session in progress';

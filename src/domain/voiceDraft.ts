@@ -1,7 +1,10 @@
 import type { Journal } from './journal';
 import { getCompleteStepEdits, getNewStepCreatedAt, getOpenSteps } from './nextSteps';
+import { joinNotes } from './notes';
+import { getNextPhotoOrder } from './projects';
 import { createIssue, createMaterialUse, createNextStep } from './recordFactories';
-import type { Project, RecordSet } from './records';
+import type { Project, RecordSet, Session } from './records';
+import type { SessionFormValues } from './sessionForm';
 import { formatItem, getItemMaterial, getListItems, type VoiceItem } from './voiceItems';
 
 /** The unsaved contents of the voice review, apart from its photos. */
@@ -16,6 +19,8 @@ export interface VoiceDraft {
   typedDurationSec: number | null;
   /** The user's choice on marking done the step that Resume shows, or `null` until they make one. */
   isShownStepChecked: boolean | null;
+  /** If the project has a session in progress on this device, Save adds the capture to it. */
+  joinsRecording: boolean;
 }
 
 export const EMPTY_VOICE_DRAFT: VoiceDraft = {
@@ -26,6 +31,7 @@ export const EMPTY_VOICE_DRAFT: VoiceDraft = {
   spokenDurationSec: null,
   typedDurationSec: null,
   isShownStepChecked: null,
+  joinsRecording: true,
 };
 
 export function getDraftDurationSec(draft: VoiceDraft): number {
@@ -52,6 +58,18 @@ export function createDraftEntries({ items }: VoiceDraft, sessionId: string, cre
     issues: getListItems(items, 'issues').map((item) =>
       createIssue({ id: createId(), sessionId, text: formatItem(item) }),
     ),
+  };
+}
+
+/** Returns the edits that append the notes and children of `values` to `targetSession`, whose duration is unchanged. */
+export function getAppendEdits(journal: Journal, targetSession: Session, values: SessionFormValues): RecordSet {
+  const sessionId = targetSession.id;
+  const firstOrder = getNextPhotoOrder(journal, sessionId);
+  return {
+    sessions: [{ ...targetSession, notes: joinNotes([targetSession.notes, values.session.notes]) }],
+    photos: values.photos.map((photo, index) => ({ ...photo, sessionId, order: firstOrder + index })),
+    materialUses: values.materialUses.map((materialUse) => ({ ...materialUse, sessionId })),
+    issues: values.issues.map((issue) => ({ ...issue, sessionId })),
   };
 }
 

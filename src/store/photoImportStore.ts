@@ -1,6 +1,7 @@
 import type { CoreStores } from './coreStores';
 import { createPhotoImportQueue, type ImportTarget } from './photoImportQueue';
 import type { RecordingStore } from './recordingStore';
+import { getNextPhotoOrder } from '../domain/projects';
 
 /** Owns the app's one import queue, which forms use too, and adds picked images to a session in progress. */
 export function createPhotoImportStore(stores: CoreStores, recordingStore: RecordingStore) {
@@ -16,8 +17,7 @@ export function createPhotoImportStore(stores: CoreStores, recordingStore: Recor
     storeTarget: () => recordingStore.saveDraft(sessionId),
     attachPhoto(photo) {
       if (getJournal().getSession(sessionId) === undefined) return false;
-      const order = (getJournal().getPhotos(sessionId).at(-1)?.order ?? -1) + 1;
-      saveEdits({ photos: [{ ...photo, order }] });
+      saveEdits({ photos: [{ ...photo, order: getNextPhotoOrder(getJournal(), sessionId) }] });
       return true;
     },
   });

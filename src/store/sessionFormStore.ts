@@ -9,15 +9,15 @@ import { insertAt, removeById, upsertById } from '../domain/collections';
 import type { MaterialFields } from '../domain/materials';
 import { splitNotes } from '../domain/notes';
 import { createIssue, createMaterialUse } from '../domain/recordFactories';
-import type { RecordTypes, Session } from '../domain/records';
+import type { RecordSet, RecordTypes, Session } from '../domain/records';
 import { findSessionFormError, getSessionFormEdits, type SessionFormValues } from '../domain/sessionForm';
 
 type ListName = 'photos' | 'materialUses' | 'issues';
 
 interface SessionFormOptions {
   limitPhotoUris?: ImportTarget['limitUris'];
-  /** Runs synchronously after the session is saved, so that its edits are stored in the same batch. */
-  onSave?: () => void;
+  /** Replaces the journal's `saveEdits` as the function that writes the form. */
+  saveEdits?: (edits: RecordSet) => void;
 }
 
 export type SessionFormStore = ReturnType<typeof createSessionFormStore>;
@@ -25,10 +25,11 @@ export type SessionFormStore = ReturnType<typeof createSessionFormStore>;
 /** The form of one Session edit or voice review. `session` may be new. Nothing reaches the journal before `saveForm`. */
 export function createSessionFormStore(stores: AppStores, session: Session, options: SessionFormOptions = {}) {
   const { services, journalStore, photoFileStore, projectActions, toastStore } = stores;
+  const { limitPhotoUris, saveEdits = journalStore.saveEdits } = options;
   const state = createSessionFormState(stores, session);
   const { initialValues, isEdited: isRestored } = state.getState();
   const isNewSession = journalStore.getJournal().getRecord('sessions', session.id) === undefined;
-  const photos = createSessionFormPhotos(stores, state, options.limitPhotoUris);
+  const photos = createSessionFormPhotos(stores, state, limitPhotoUris);
   const replacedNotesOffer = createReplacedNotesOffer(stores, initialValues.session);
   let lastUndo: Undo | undefined;
 
@@ -83,7 +84,7 @@ export function createSessionFormStore(stores: AppStores, session: Session, opti
     const edits = getSessionFormEdits(journalStore.getJournal(), initialValues, getValues(), services.getCurrentTime());
     const removedPhotoIds = (edits.photos ?? []).flatMap((photo) => (photo.deletedAt === null ? [] : [photo.id]));
     replacedNotesOffer.prepareSave(edits.sessions?.[0]);
-    journalStore.saveEdits(edits);
+    saveEdits(edits);
     photoFileStore.scheduleRemoval(removedPhotoIds, 0);
   }
 
@@ -99,7 +100,6 @@ export function createSessionFormStore(stores: AppStores, session: Session, opti
     if (error !== null || !hasAllPhotos) return state.setState({ status: 'editing' });
 
     writeEdits();
-    options.onSave?.();
     closeForm();
     toastStore.showSuccess('Session saved');
   }

@@ -160,3 +160,50 @@ it('prefers a typed duration to one spoken later', async () => {
 
   expect(getSessions()).toMatchObject([{ durationSec: 600 }]);
 });
+
+describe('with a session in progress', () => {
+  let sessionId;
+
+  beforeEach(() => {
+    sessionId = stores.recordingActions.startWork(project.id);
+    stores.sessionActions.updateNotes(sessionId, () => 'Primed');
+    review.putItem(createTextItem('work', 'Sanded'));
+    review.setDuration(3000);
+  });
+
+  it('appends the work to its notes, and counts no time twice', async () => {
+    await review.saveReview();
+
+    expect(getSessions()).toMatchObject([{ id: sessionId, state: 'draft', notes: 'Primed\nSanded', durationSec: 0 }]);
+  });
+
+  it('adds the materials and photos to it', async () => {
+    review.putItem(createMaterialItem(VARNISH));
+    await addPhotos(2);
+
+    await review.saveReview();
+
+    expect(getJournal().getMaterialUses(sessionId)).toMatchObject([VARNISH]);
+    expect(
+      getJournal()
+        .getPhotos(sessionId)
+        .filter(({ id }) => stores.photoFileStore.getPhotoUri(id)),
+    ).toHaveLength(2);
+  });
+
+  it('refuses work that would take its notes above the limit', async () => {
+    stores.sessionActions.updateNotes(sessionId, () => 'n'.repeat(2000));
+
+    await review.saveReview();
+
+    expect(getToastMessage()).toBe('Notes can be up to 2,000 characters.');
+  });
+
+  it('creates a separate session if the user chooses that', async () => {
+    review.setJoinsRecording(false);
+
+    await review.saveReview();
+
+    expect(getSessions()).toMatchObject([{ notes: 'Primed' }, { notes: 'Sanded', durationSec: 3000 }]);
+  });
+});

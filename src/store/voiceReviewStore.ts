@@ -4,13 +4,17 @@ import type { AppStores } from './appStores';
 import type { Undo } from './journalStore';
 import { createSessionFormStore } from './sessionFormStore';
 import { insertAt, removeById, upsertById } from '../domain/collections';
+import { getFieldError } from '../domain/fieldSchemas';
 import { getKnownMaterials } from '../domain/materials';
+import { joinNotes } from '../domain/notes';
+import type { RecordSet, Session } from '../domain/records';
 import { createFormSession } from '../domain/sessionForm';
 import { formatCount } from '../domain/text';
 import { getDeviceUtcOffsetMin, SECOND_MS } from '../domain/time';
 import {
   createDraftEntries,
   EMPTY_VOICE_DRAFT,
+  getAppendEdits,
   getAppendedText,
   getDraftDurationSec,
   getDraftStepEdits,
@@ -31,14 +35,14 @@ export type VoiceReviewStore = ReturnType<typeof createVoiceReviewStore>;
 
 /** The state of the voice review. A session form holds its photos and saves the session. */
 export function createVoiceReviewStore(stores: AppStores, projectId: string) {
-  const { services, journalStore, toastStore, unsavedFormStore } = stores;
+  const { services, journalStore, recordingStore, toastStore, unsavedFormStore } = stores;
   const { createId, getCurrentTime } = services;
   const storedForm = unsavedFormStore.getVoiceForm(projectId);
   const session =
     storedForm?.initialValues.session ??
     createFormSession({ id: createId(), projectId, startedAt: getCurrentTime(), source: 'voice' });
   const capturedAt = session.startedAt;
-  const form = createSessionFormStore(stores, session, { limitPhotoUris, onSave: handleSave });
+  const form = createSessionFormStore(stores, session, { limitPhotoUris, saveEdits });
   const state = createStore(() => storedForm?.voiceCapture?.draft ?? EMPTY_VOICE_DRAFT);
 
   const getItems = () => state.getState().items;
@@ -98,11 +102,18 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     return uris.slice(0, maxCount);
   }
 
+  /** Returns the session in progress to which Save adds the capture, or `undefined` if Save creates a session. */
+  function getTargetSession(): Session | undefined {
+    const recording = state.getState().joinsRecording ? recordingStore.getProjectRecording(projectId) : undefined;
+    return recording && journalStore.getJournal().getSession(recording.sessionId);
+  }
+
   /** On success the form's `status` becomes `closed`. On failure the user is told why, and the draft is kept. */
   async function saveReview(): Promise<void> {
     if (form.state.getState().status !== 'editing') return;
     const draft = state.getState();
-    const error = findItemsError(draft.items);
+    const combinedNotes = joinNotes([getTargetSession()?.notes ?? '', getWorkNotes(draft.items)]);
+    const error = findItemsError(draft.items) ?? getFieldError('notes', combinedNotes);
     if (error !== null) return toastStore.showError(error);
 
     // The capture describes work that has just ended.
@@ -114,8 +125,16 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     await form.saveForm();
   }
 
-  function handleSave(): void {
+  function saveEdits(formEdits: RecordSet): void {
     const journal = journalStore.getJournal();
+    const targetSession = getTargetSession();
+    if (targetSession === undefined) {
+      journalStore.saveEdits(formEdits);
+    } else {
+      journalStore.saveEdits({ ...formEdits, ...getAppendEdits(journal, targetSession, form.state.getState().values) });
+      recordingStore.saveDraft(targetSession.id);
+    }
+
     const project = journal.getProject(projectId);
     const context = { journal, nowMs: getCurrentTime(), createId };
     if (project !== undefined) journalStore.saveEdits(getDraftStepEdits(state.getState(), project, context));
@@ -132,6 +151,7 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     moveItem,
     setDuration: (typedDurationSec: number) => state.setState({ typedDurationSec }),
     setShownStepChecked: (isShownStepChecked: boolean) => state.setState({ isShownStepChecked }),
+    setJoinsRecording: (joinsRecording: boolean) => state.setState({ joinsRecording }),
     addPhotos,
     saveReview,
   };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LanguageBanner } from './LanguageBanner';
+import { RecordingChoice } from './RecordingChoice';
 import { ReviewList } from './ReviewList';
 import { ShownStepChoice } from './ShownStepChoice';
 import type { StepProps } from './stepProps';
@@ -15,6 +16,7 @@ import { MAX_VOICE_PHOTO_COUNT } from '../../domain/voiceLimits';
 import { useScreenBackPress } from '../../hooks/useBackPress';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOverlayControls } from '../../hooks/useOverlay';
+import { useRecordingSessionId } from '../../hooks/useRecording';
 import type { VoiceReviewStore } from '../../store/voiceReviewStore';
 import { DurationSheet } from '../session/DurationSheet';
 import { FormBanner } from '../sessionEdit/FormBanner';
@@ -30,11 +32,14 @@ import { ScreenScrollView } from '../ui/ScreenScrollView';
 function DurationButton({ review }: { review: VoiceReviewStore }) {
   const { openOverlay } = useOverlayControls();
   const durationSec = useStore(review.state, getDraftDurationSec);
+  const joinsRecording = useStore(review.state, (draft) => draft.joinsRecording);
+  const hasRecording = useRecordingSessionId(review.projectId) !== undefined;
+  if (joinsRecording && hasRecording) return null;
 
   return (
     <View className="max-w-[45%] pr-2.5">
       <ChipButton
-        label={durationSec === 0 ? 'Time' : formatDuration(durationSec)}
+        label={durationSec === 0 ? 'Add time' : formatDuration(durationSec)}
         aria-label={`Time worked, ${formatDuration(durationSec)}`}
         icon={Clock01Icon}
         tone={durationSec === 0 ? 'accent' : 'card'}
@@ -78,6 +83,7 @@ export function ReviewStep({ capture, onSubmit }: StepProps) {
         <DeferredMount>
           <ScreenScrollView>
             <FormBanner form={review.form} />
+            <RecordingChoice review={review} />
             <TranscriptRow review={review} />
             {!isEnglish && <LanguageBanner />}
             {VOICE_LIST_NAMES.map((listName) => (
