@@ -39,7 +39,7 @@ export function createRecordingActions(stores: CoreStores, recordingStore: Recor
     if (!canAddSession(journalStore.getJournal(), projectId, entitlementStore.isPro())) return null;
 
     // A pending Undo of Finish would reopen a second draft beside this one.
-    toastStore.dismissToast();
+    toastStore.dismissUndo();
     const id = services.createId();
     const startedAt = services.getCurrentTime();
     const utcOffsetMin = getDeviceUtcOffsetMin(startedAt);

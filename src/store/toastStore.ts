@@ -29,6 +29,11 @@ export function createToastStore() {
     state.setState({ toast: { ...toast, id: ++lastToastId } });
   }
 
+  /** Call it when the user starts another task, whose changes a later Undo could overwrite or orphan. */
+  function dismissUndo(): void {
+    if (state.getState().toast?.undo) dismissToast();
+  }
+
   function runUndo(): void {
     const undo = state.getState().toast?.undo;
     dismissToast();
@@ -41,6 +46,7 @@ export function createToastStore() {
     showInfo: (message: string, undo?: Undo) => showToast({ tone: 'accent', message, undo }),
     showError: (message: string) => showToast({ tone: 'danger', message }),
     dismissToast,
+    dismissUndo,
     runUndo,
   };
 }

@@ -83,7 +83,7 @@ export function createVoiceCaptureStore(stores: AppStores, projectId: string) {
 
   function closeReview(): void {
     // A pending Undo refers to items that the next classification may replace.
-    toastStore.dismissToast();
+    toastStore.dismissUndo();
     state.setState({ step: 'input' });
   }
 

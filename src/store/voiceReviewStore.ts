@@ -88,7 +88,7 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     if (maxCount === 0) return toastStore.showError(PHOTO_LIMIT_MESSAGE);
 
     // A pending Undo of a removed photo would exceed the limit.
-    toastStore.dismissToast();
+    toastStore.dismissUndo();
     form.photos.addPhotos(() => pickUris(maxCount));
   }
 

@@ -173,6 +173,15 @@ describe('Finish', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Primed');
   });
 
+  it('withdraws its Undo when the session is opened for editing', async () => {
+    await addNote('Primed');
+    await pressButton('Finish');
+
+    await pressButton('Primed');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('stores the session on Retry after the disk was full', async () => {
     const multiSet = jest.spyOn(device.keyValueStorage, 'multiSet').mockRejectedValue(new Error('ENOSPC'));
     await fillField('Note', 'Primed');
@@ -190,4 +199,14 @@ it('deletes the draft on Discard', async () => {
   await pressButton('Discard');
 
   expect((await readStoredJournal(device)).getSessions(project.id)).toEqual([earlierSession]);
+});
+
+it('offers no Undo of an earlier removal after Discard', async () => {
+  await addNote('Primed');
+  await chooseMenuItem('Options for Primed', 'Remove');
+
+  await chooseMenuItem('Session options', 'Discard session');
+  await pressButton('Discard');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

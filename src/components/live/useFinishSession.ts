@@ -3,7 +3,6 @@ import { useContext } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useEntrySheets } from './useEntrySheets';
-import { useOverlayControls } from '../../hooks/useOverlay';
 import { useStores } from '../../hooks/useStores';
 
 /** Returns a function that saves the session and shows its project's Resume, with Undo. */
@@ -11,7 +10,6 @@ export function useFinishSession(sessionId: string, projectId: string): () => vo
   // The container's navigation outlives this screen, which has closed by the time Undo is pressed.
   const rootNavigation = useContext(NavigationContainerRefContext);
   const { recordingActions, toastStore } = useStores();
-  const { closeAllOverlays } = useOverlayControls();
   const openEntrySheet = useEntrySheets(sessionId, projectId);
 
   return () => {
@@ -27,8 +25,6 @@ export function useFinishSession(sessionId: string, projectId: string): () => vo
     rootNavigation?.dispatch(StackActions.popTo('Resume', { projectId }));
     toastStore.showSuccess('Session saved', () => {
       result.undo();
-      // The toast also appears in the photo viewer, which would cover the session.
-      closeAllOverlays();
       rootNavigation?.navigate('LiveSession', { sessionId });
     });
   };

@@ -9,6 +9,7 @@ import {
   type OverlayControls,
   type OverlayStatus,
 } from '../../context/OverlayContext';
+import { useStores } from '../../hooks/useStores';
 
 interface OverlayEntry {
   id: number;
@@ -61,6 +62,7 @@ function OverlayLayer({ entry, isTopmost, onClose, onClosed, onStatusChange }: O
  * one can open another, a screen or a system picker at once, which iOS refuses while a modal is being dismissed.
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
+  const { toastStore } = useStores();
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const lastId = useRef(0);
   const statusById = useRef(new Map<number, OverlayStatus>());
@@ -85,6 +87,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     () => ({
       openOverlay(content) {
         Keyboard.dismiss();
+        toastStore.dismissUndo();
         const newEntry = { id: ++lastId.current, content, isClosing: false };
         // A double tap would open the same component twice.
         setEntries((current) =>
@@ -95,7 +98,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       closeOverlaysExceptPrompts: () => closeEntries((id) => statusById.current.get(id) !== 'prompt'),
       hasUnsavedOverlay: () => [...statusById.current.values()].includes('unsaved'),
     }),
-    [closeEntries],
+    [closeEntries, toastStore],
   );
 
   return (
