@@ -15,3 +15,18 @@ export function joinNotes(lines: readonly string[]): string {
 export function replaceNote(notes: string, lineIndex: number, text: string): string {
   return joinNotes(splitNotes(notes).map((line, index) => (index === lineIndex ? text : line)));
 }
+
+/** A line of a card on a 390 pt phone. */
+const CHARACTERS_PER_LINE = 42;
+
+/** Returns the last of `notes` that are estimated to fit in `maxLineCount` wrapped lines, and always the very last. */
+export function getLatestNotes(notes: readonly string[], maxLineCount: number): string[] {
+  const latestNotes: string[] = [];
+  let lineCount = 0;
+  for (const note of [...notes].reverse()) {
+    lineCount += Math.ceil(note.length / CHARACTERS_PER_LINE);
+    if (lineCount > maxLineCount && latestNotes.length > 0) break;
+    latestNotes.unshift(note);
+  }
+  return latestNotes;
+}

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/domain/time';
 import { buildIssue, buildNextStep, buildPhotos, buildProject, buildSession, TEST_NOW } from '../support/builders';
-import { openProject } from '../support/flows';
-import { fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { chooseMenuItem, openProject } from '../support/flows';
+import { advanceTime, fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { readStoredJournal } from '../support/testDevice';
 
 const project = buildProject();
@@ -80,6 +80,25 @@ it('shows the latest notes with their date when the last session has none', asyn
   expect(screen.getByRole('button', { name: /Latest notes · 1 Jan/ })).toHaveTextContent(/Primed/);
 });
 
+it('shows the last notes of a long session, and counts the earlier ones', async () => {
+  await openResume({
+    sessions: [{ ...session, notes: 'Wound\nSwatched\nCast on\nRibbed\nIncreased\nStopped at row 54' }],
+  });
+
+  expect(screen.getByText('+2 earlier notes')).toBeOnTheScreen();
+  expect(screen.getByText('Cast on\nRibbed\nIncreased\nStopped at row 54')).toBeOnTheScreen();
+});
+
+it('starts no session on the second tap of a double tap on Unarchive', async () => {
+  const device = await openResume();
+  await chooseMenuItem('Project options', 'Archive');
+
+  await pressButton('Unarchive');
+  await pressButton('Start session');
+
+  expect((await readStoredJournal(device)).getSessions(project.id)).toEqual([session]);
+});
+
 it('says that photos without files are on the other device', async () => {
   await openResume({ photos: buildPhotos(session, 3) }, { hasPhotoFiles: false });
 
@@ -87,19 +106,36 @@ it('says that photos without files are on the other device', async () => {
 });
 
 describe('a draft from another device', () => {
+  async function openSyncedResume(updatedAt) {
+    await renderApp({ projects: [project], sessions: [{ ...session, state: 'draft', updatedAt }] });
+    await pressControl('tab', 'Settings');
+    await pressButton(/^Sync off/);
+    await pressButton('Sign in with Apple');
+    await advanceTime(1000);
+    await pressButton('Back');
+    await pressControl('tab', 'Projects');
+    await openProject();
+  }
+
   it('is read-only within 24 hours of its last update', async () => {
-    await openResume({ sessions: [{ ...session, state: 'draft', updatedAt: TEST_NOW }] });
+    await openSyncedResume(TEST_NOW);
 
     expect(screen.getByText('In progress on another device')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Review and save' })).toBeNull();
   });
 
   it('can be saved after 24 hours without an update', async () => {
-    await openResume({ sessions: [{ ...session, state: 'draft', updatedAt: TEST_NOW - DAY_MS }] });
+    await openSyncedResume(TEST_NOW - DAY_MS);
 
     await pressButton('Review and save');
     await pressButton('Save');
 
     expect(await screen.findByText('1 session · 1 h')).toBeOnTheScreen();
+  });
+
+  it('can be reviewed at once with sync off, as after a restore', async () => {
+    await openResume({ sessions: [{ ...session, state: 'draft', updatedAt: TEST_NOW }] });
+
+    expect(screen.getByRole('button', { name: 'Review and save' })).toBeOnTheScreen();
   });
 });

@@ -8,6 +8,9 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** Applies if pressing the card opens the whole text. */
+const MAX_LINE_COUNT = 4;
+
 interface NextStepCardProps {
   label?: string;
   text: string;
@@ -39,6 +42,7 @@ export function NextStepCard({
         <Text
           variant="heading"
           color={isPlaceholder || isDone ? 'secondary' : 'foreground'}
+          numberOfLines={onPress && MAX_LINE_COUNT}
           className={isDone ? 'line-through' : ''}
         >
           {text}

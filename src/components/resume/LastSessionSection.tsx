@@ -3,8 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { formatDuration } from '../../domain/duration';
+import { getLatestNotes, splitNotes } from '../../domain/notes';
 import type { Session } from '../../domain/records';
 import type { Resume } from '../../domain/resume';
+import { formatCount } from '../../domain/text';
 import { getLocalStartTime } from '../../domain/time';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useJournalValue } from '../../hooks/useJournal';
@@ -18,21 +20,31 @@ import { useProjectPhotoViewer } from '../viewer/useProjectPhotoViewer';
 
 const MAX_EARLIER_PHOTO_COUNT = 3;
 
+/** Shows the end of the notes, which says where the work stopped. */
 function NotesRow({ session, caption }: { session: Session; caption?: string }) {
   const navigation = useNavigation();
+  const maxLineCount = caption === undefined ? 4 : 2;
+  const notes = splitNotes(session.notes);
+  const latestNotes = getLatestNotes(notes, maxLineCount);
+  const earlierCount = notes.length - latestNotes.length;
+  const captionText = caption ?? (earlierCount > 0 ? `+${formatCount(earlierCount, 'earlier note')}` : undefined);
+
   return (
     <Touchable
       className="flex-row items-center gap-2 p-3.5"
       onPress={() => navigation.navigate('SessionEdit', { sessionId: session.id })}
     >
       <View className="flex-1">
-        {caption !== undefined && (
+        {captionText !== undefined && (
           <Text variant="meta" color="muted">
-            {caption}
+            {captionText}
           </Text>
         )}
-        <Text color={session.notes === '' ? 'muted' : 'foreground'} numberOfLines={caption === undefined ? 3 : 2}>
-          {session.notes || 'No notes in this session'}
+        <Text
+          color={notes.length === 0 ? 'muted' : 'foreground'}
+          numberOfLines={latestNotes.length > 1 ? undefined : maxLineCount}
+        >
+          {latestNotes.join('\n') || 'No notes in this session'}
         </Text>
       </View>
       <Icon icon={ArrowRight01Icon} size={20} color="muted" />

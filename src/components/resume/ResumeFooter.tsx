@@ -1,11 +1,12 @@
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import Unarchive03Icon from '@hugeicons/core-free-icons/Unarchive03Icon';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ProjectAccess } from '../../domain/gates';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useRecordingSessionId } from '../../hooks/useRecording';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useStartWork } from '../../hooks/useStartWork';
 import { useStores } from '../../hooks/useStores';
 import { useUpgradeGate } from '../../hooks/useUpgradeGate';
@@ -14,6 +15,8 @@ import { Button } from '../ui/Button';
 import { PlayFilledIcon } from '../ui/filledIcons';
 import { ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
+
+const MIN_WIDTH_FOR_CONTINUE_ICON = 360;
 
 function VoiceButton({ projectId }: { projectId: string }) {
   const navigation = useNavigation();
@@ -47,6 +50,10 @@ export function ResumeFooter({ projectId, access }: { projectId: string; access:
   const requirePro = useUpgradeGate();
   const startWork = useStartWork();
   const isRecording = useRecordingSessionId(projectId) !== undefined;
+  // Start session replaces Unarchive, so a double tap would start the timer.
+  const runMainAction = useSingleTap((action: () => void) => action());
+  const { width, fontScale } = useWindowDimensions();
+  const hasIconSpace = !isRecording || width / fontScale >= MIN_WIDTH_FOR_CONTINUE_ICON;
 
   if (isRecording || access === 'writable') {
     return (
@@ -54,22 +61,23 @@ export function ResumeFooter({ projectId, access }: { projectId: string; access:
         {access === 'writable' && <VoiceButton projectId={projectId} />}
         <Button
           label={isRecording ? 'Continue session' : 'Start session'}
-          icon={PlayFilledIcon}
+          icon={hasIconSpace ? PlayFilledIcon : undefined}
           className="flex-1"
-          onPress={() => startWork(projectId)}
+          onPress={() => runMainAction(() => startWork(projectId))}
         />
       </ScreenFooter>
     );
   }
 
   if (access === 'archived') {
+    const unarchiveProject = () => requireActiveSlot(() => projectActions.unarchiveProject(projectId));
     return (
       <ScreenFooter>
         <Button
           label="Unarchive"
           icon={Unarchive03Icon}
           className="flex-1"
-          onPress={() => requireActiveSlot(() => projectActions.unarchiveProject(projectId))}
+          onPress={() => runMainAction(unarchiveProject)}
         />
       </ScreenFooter>
     );
