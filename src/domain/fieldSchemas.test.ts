@@ -11,3 +11,7 @@ it.each(['a'.repeat(81), '🧶'.repeat(81)])('rejects a title of 81 characters (
 it('rejects a blank title', () => {
   expect(getFieldError('title', ' \n')).toBe('Give your project a title.');
 });
+
+it('treats a title of zero-width characters as empty', () => {
+  expect(getFieldError('title', '\u200B \u200E')).toBe('Give your project a title.');
+});

@@ -1,12 +1,14 @@
 import { z } from 'zod/v3';
 
 import { MAX_LENGTH } from './limits';
-import { formatInteger, isWithinLength } from './text';
+import { formatInteger, isWithinLength, removeInvisibleCharacters } from './text';
 
 function createTextSchema(subject: string, maxLength: number, emptyMessage?: string): z.ZodType<string> {
   const lengthMessage = `${subject} can be up to ${formatInteger(maxLength)} characters.`;
   const schema = z.string().refine((text) => isWithinLength(text, maxLength), lengthMessage);
-  return emptyMessage === undefined ? schema : schema.refine((text) => text.trim() !== '', emptyMessage);
+  return emptyMessage === undefined
+    ? schema
+    : schema.refine((text) => removeInvisibleCharacters(text).trim() !== '', emptyMessage);
 }
 
 /** Rules for each text field, shared by forms and record schemas. Their messages are shown to the user. */

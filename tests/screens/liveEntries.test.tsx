@@ -90,6 +90,18 @@ describe('materials', () => {
     expect(screen.getByText('Gloss varnish · 1.5 ml')).toBeOnTheScreen();
   });
 
+  it.each(['varnish gloss', 'GLÖSS', 'nish'])('suggests Gloss varnish for %j', async (query) => {
+    await fillField('Name', query);
+
+    expect(screen.getByRole('button', { name: 'Use Gloss varnish' })).toBeOnTheScreen();
+  });
+
+  it('suggests no material that lacks a typed word', async () => {
+    await fillField('Name', 'matt varnish');
+
+    expect(screen.queryByRole('button', { name: 'Use Gloss varnish' })).toBeNull();
+  });
+
   it('explains an invalid quantity', async () => {
     await fillField('Name', 'Glue');
     await fillField('Quantity', 'abc');

@@ -6,6 +6,8 @@ import { ScrollView } from 'react-native';
 import { getKnownMaterials, getMaterialKey } from '../../domain/materials';
 import type { MaterialUse } from '../../domain/records';
 import { useStores } from '../../hooks/useStores';
+import { filterByTerms, parseQuery } from '../../lib/search/matchesQuery';
+import { normalizeText } from '../../lib/search/normalizeText';
 import { ChipButton } from '../ui/Chip';
 
 const MAX_SUGGESTION_COUNT = 12;
@@ -23,16 +25,19 @@ export function MaterialSuggestions({ projectId, query, addedNames, onSelect }: 
   const maxCount = useDeferredValue(query === '' ? MAX_SUGGESTION_COUNT : Infinity);
   // Not recomputed on journal changes, so that the chips keep their order while materials are added.
   const knownMaterials = useMemo(
-    () => getKnownMaterials(journalStore.getJournal(), projectId, maxCount),
+    () =>
+      getKnownMaterials(journalStore.getJournal(), projectId, maxCount).map((material) => ({
+        ...material,
+        normalizedText: normalizeText(material.materialName),
+      })),
     [journalStore, projectId, maxCount],
   );
   if (knownMaterials.length === 0) return null;
 
-  const queryKey = getMaterialKey(query);
+  // Without its leading space, a term also matches inside a word: "glue" suggests "Superglue".
+  const terms = parseQuery(query).map((term) => term.trimStart());
   const addedKeys = new Set(addedNames.map(getMaterialKey));
-  const suggestions = knownMaterials
-    .filter(({ materialName }) => getMaterialKey(materialName).includes(queryKey))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const suggestions = filterByTerms(knownMaterials, terms).slice(0, MAX_SUGGESTION_COUNT);
 
   return (
     <ScrollView
