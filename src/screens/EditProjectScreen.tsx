@@ -11,6 +11,7 @@ import { useUnsavedChangesGuard } from '../components/ui/useUnsavedChangesGuard'
 import { MAX_LENGTH } from '../domain/limits';
 import type { Project } from '../domain/records';
 import { useGoBack } from '../hooks/useGoBack';
+import { useProjectAccess } from '../hooks/useProjectAccess';
 import { useProjectForm } from '../hooks/useProjectForm';
 import { useScreenProject } from '../hooks/useScreenRecord';
 import { useShownStep } from '../hooks/useShownStep';
@@ -21,6 +22,7 @@ function EditProjectContent({ project }: { project: Project }) {
   const { projectActions } = useStores();
   const goBack = useGoBack();
   const [editedStep] = useState(useShownStep(project.id));
+  const [isReadOnly] = useState(useProjectAccess(project) === 'readOnly');
   const [isSaved, setIsSaved] = useState(false);
   const form = useProjectForm(() => ({
     title: project.title,
@@ -57,16 +59,18 @@ function EditProjectContent({ project }: { project: Project }) {
           onChangeCover={(coverPhotoId) => form.updateInput({ coverPhotoId })}
         />
         <ProjectFields form={form} onSubmit={saveProject} />
-        <TextField
-          label="Next step"
-          placeholder="A line for when you come back"
-          value={form.input.nextStep}
-          error={form.errors.nextStep}
-          characterLimit={MAX_LENGTH.nextStep}
-          returnKeyType="done"
-          onSubmitLine={saveProject}
-          onChangeText={(nextStep) => form.updateInput({ nextStep })}
-        />
+        {!isReadOnly && (
+          <TextField
+            label="Next step"
+            placeholder="A line for when you come back"
+            value={form.input.nextStep}
+            error={form.errors.nextStep}
+            characterLimit={MAX_LENGTH.nextStep}
+            returnKeyType="done"
+            onSubmitLine={saveProject}
+            onChangeText={(nextStep) => form.updateInput({ nextStep })}
+          />
+        )}
       </ScreenScrollView>
     </Screen>
   );

@@ -61,6 +61,16 @@ describe.each(['free', 'lapsed'])('the %s tier', (tier) => {
     expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(expectedText);
   });
 
+  it('offers no next step field in Edit project of the fourth project', async () => {
+    await launchWithProjects(tier);
+    await openProject('Amplifier');
+
+    await pressButton('Edit project');
+
+    expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Next step')).toBeNull();
+  });
+
   it('makes the fourth project read-only', async () => {
     await openProject('Amplifier');
 

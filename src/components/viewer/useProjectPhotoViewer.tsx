@@ -25,7 +25,8 @@ function ProjectPhotoViewer({ projectId, photoId, sessionId }: ViewerTarget) {
   const journal = useJournal();
   const isPro = useIsPro();
   const project = journal.getProject(projectId);
-  const isEditable = project !== undefined && getProjectAccess(journal, project, isPro) !== 'readOnly';
+  const isDraft = sessionId !== undefined && journal.getSession(sessionId)?.state === 'draft';
+  const isEditable = project !== undefined && (isDraft || getProjectAccess(journal, project, isPro) !== 'readOnly');
   const photos = useMemo(
     () => (sessionId === undefined ? getProjectPhotos(journal, projectId) : [...journal.getPhotos(sessionId)]),
     [journal, projectId, sessionId],
