@@ -2,6 +2,7 @@ const FIXED_COLORS = {
   /** Text and icons on the primary gradient and on photos. */
   'on-primary': '#FFFFFF',
   primary: '#5B4CCC',
+  'danger-fill': '#B93636',
   scrim: '#0000008C',
 };
 

@@ -13,6 +13,10 @@ export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** A flag, or a character with its marks, Hangul jamo, voicing mark, skin tone and joined emoji. */
 const GRAPHEME = /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u1160-\u11FF\uFF9E\uFF9F\u{1F3FB}-\u{1F3FF}]|\u200D[^])*/gu;
 

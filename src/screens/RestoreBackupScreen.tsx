@@ -42,7 +42,7 @@ export function RestoreBackupScreen() {
         <RestoreError
           title={STEP_TITLES[step.name]}
           message={step.message}
-          actionLabel="Choose another file"
+          actionLabel={step.name === 'unreadable' ? 'Try again' : 'Choose another file'}
           onAction={store.chooseBackup}
         />
       );

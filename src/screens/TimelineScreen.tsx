@@ -1,5 +1,5 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
-import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
@@ -27,7 +27,7 @@ function TimelineContent({ project }: { project: Project }) {
       header={
         <Header title="Timeline" subtitle={project.title}>
           <IconButton
-            icon={Image02Icon}
+            icon={Image01Icon}
             label="All photos"
             onPress={() => navigation.navigate('PhotoGrid', { projectId })}
           />

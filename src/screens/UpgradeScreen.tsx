@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Text } from '../components/ui/Text';
 import { FeatureList } from '../components/upgrade/FeatureList';
@@ -13,11 +14,15 @@ import { useUpgradeContinuation } from '../hooks/useUpgradeGate';
 import type { ScreenProps } from '../navigation/routes';
 import { createUpgradeStore } from '../store/upgradeStore';
 
+/** In a shorter window the features would push the plans out of view, so they follow them. */
+const MIN_HEIGHT_FOR_FEATURES_FIRST = 700;
+
 export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
   const { feature } = route.params;
   const stores = useStores();
   const [upgradeStore] = useState(() => createUpgradeStore(stores));
   const isPro = useIsPro();
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_FEATURES_FIRST;
 
   useEffect(() => void upgradeStore.loadPlans(), [upgradeStore]);
   useUpgradeContinuation(feature);
@@ -34,8 +39,9 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>) {
       <Text role="heading" variant="largeTitle" className="text-center">
         Benchnote Pro
       </Text>
-      <FeatureList leadingFeature={feature} />
+      {!isShortWindow && <FeatureList leadingFeature={feature} />}
       {isPro ? <SubscribedBanner /> : <PlanPicker upgradeStore={upgradeStore} />}
+      {isShortWindow && <FeatureList leadingFeature={feature} />}
     </UpgradeLayout>
   );
 }

@@ -39,7 +39,7 @@ describe('Export backup', () => {
     await renderApp();
     await openBackupScreen('Export backup');
 
-    await pressButton('Start a project');
+    await pressButton('New project');
 
     expect(await findHeading('New project')).toBeOnTheScreen();
   });
@@ -49,7 +49,7 @@ describe('Export backup', () => {
 
     await openBackupScreen('Export backup');
 
-    expect(await screen.findByText('2 photos are on another device')).toBeOnTheScreen();
+    expect(await screen.findByText('2 photos are on your other device')).toBeOnTheScreen();
   });
 
   it.each(['Cancel', 'Back'])('stops at %s and leaves no file', async (buttonName) => {

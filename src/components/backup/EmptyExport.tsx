@@ -13,7 +13,7 @@ export function EmptyExport() {
         title="Nothing to back up yet"
         message="Once you have a project, you can keep a copy of it here, photos included."
       >
-        <Button label="Start a project" onPress={() => navigation.dispatch(StackActions.replace('NewProject'))} />
+        <Button label="New project" onPress={() => navigation.dispatch(StackActions.replace('NewProject'))} />
       </EmptyState>
     </ExportLayout>
   );

@@ -59,7 +59,7 @@ export function ExportResult({ store, file }: { store: BackupExportStore; file: 
         >
           <Button
             label="Export more projects"
-            variant="raised"
+            variant="onTint"
             isCompact
             className="mt-2 self-start"
             onPress={store.startNextPart}

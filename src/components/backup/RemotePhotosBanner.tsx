@@ -10,7 +10,7 @@ export function RemotePhotosBanner({ photoCount }: { photoCount: number }) {
     <Banner
       icon={SmartPhone01Icon}
       tone="issue"
-      title={`${formatCount(photoCount, 'photo is', 'photos are')} on another device`}
+      title={`${formatCount(photoCount, 'photo is', 'photos are')} on your other device`}
       message="A backup holds only the photos on the phone that makes it. Export one there too."
     />
   );

@@ -1,6 +1,6 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import ArrowTurnBackwardIcon from '@hugeicons/core-free-icons/ArrowTurnBackwardIcon';
-import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon';
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon';
 
@@ -43,7 +43,7 @@ export function RestoreChangeList({ preview, listsDeletedItems }: RestoreChangeL
       {missingFileCount > 0 && (
         <ListRow
           title={`${formatCount(missingFileCount, 'missing photo')} filled in`}
-          leading={<IconTile icon={Image02Icon} tone="accent" />}
+          leading={<IconTile icon={Image01Icon} tone="accent" />}
         />
       )}
       {listsDeletedItems && sumCounts(deleted) > 0 && (

@@ -41,7 +41,7 @@ const GRID_PATH = Array.from({ length: GRID_LINE_COUNT }, (_, index) => {
 }).join('');
 
 // In points, not relative to the parent: the disc covers the whole grid at thumbnail sizes.
-const DISC_RADIUS = 76;
+const DISC_RADIUS = 66;
 
 /** The cover of a project without photos. Fills its parent, which sets the size and clips the corners. */
 export function CategoryArtwork({ category }: { category: string | null }) {

@@ -3,12 +3,12 @@ import { Text, View } from 'react-native';
 import { formatElapsedTime } from '../../domain/duration';
 import { useElapsedSec } from '../../hooks/useElapsedSec';
 
-// DM Sans has no tabular figures, so each character gets a cell of fixed width. Widths are in em.
-const DIGIT_WIDTH = 0.64;
+// In em. The zero is the widest digit.
+const MAX_DIGIT_WIDTH = 0.71;
 const COLON_WIDTH = 0.26;
 const LINE_HEIGHT_RATIO = 1.125;
 
-const getCharacterWidth = (character: string) => (character === ':' ? COLON_WIDTH : DIGIT_WIDTH);
+const getMaxWidth = (character: string) => (character === ':' ? COLON_WIDTH : MAX_DIGIT_WIDTH);
 
 interface ElapsedTimeProps {
   sessionId: string;
@@ -17,32 +17,32 @@ interface ElapsedTimeProps {
   maxWidth?: number;
 }
 
-/** The only component that renders on a timer tick. */
+/**
+ * The only component that renders on a timer tick. DM Sans has no tabular figures, so the time is left-aligned in a
+ * view of fixed width: a digit then moves only in a tick that also changes it.
+ */
 export function ElapsedTime({ sessionId, maxFontSize, maxWidth = Infinity }: ElapsedTimeProps) {
   const elapsedText = formatElapsedTime(useElapsedSec(sessionId));
-  const characters = [...elapsedText];
-  const totalWidthEm = characters.reduce((width, character) => width + getCharacterWidth(character), 0);
-  const fontSize = Math.min(maxFontSize, Math.floor(maxWidth / totalWidthEm));
+  const widthEm = [...elapsedText].reduce((width, character) => width + getMaxWidth(character), 0);
+  const fontSize = Math.min(maxFontSize, Math.floor(maxWidth / widthEm));
 
   return (
     <View
       accessible
       role="timer"
       aria-label={elapsedText}
-      className="flex-row items-center"
-      style={{ height: maxFontSize * LINE_HEIGHT_RATIO }}
+      className="justify-center"
+      style={{ width: fontSize * widthEm, height: maxFontSize * LINE_HEIGHT_RATIO }}
     >
-      {characters.map((character, index) => (
-        <View key={index} className="items-center" style={{ width: fontSize * getCharacterWidth(character) }}>
-          <Text
-            allowFontScaling={false}
-            className="text-center font-heading text-foreground"
-            style={{ fontSize, width: fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
-          >
-            {character}
-          </Text>
-        </View>
-      ))}
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        ellipsizeMode="clip"
+        className="font-heading text-foreground"
+        style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
+      >
+        {elapsedText}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -20,7 +20,7 @@ export function LivePhotoGrid({ sessionId, projectId }: { sessionId: string; pro
   );
   const libraryTile = (
     <AddPhotoTile
-      icon={Image02Icon}
+      icon={Image01Icon}
       label="Library"
       onPress={() => photoImportStore.importPhotos(sessionId, pickFromLibrary)}
     />

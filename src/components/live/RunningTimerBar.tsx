@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { ElapsedTime } from './ElapsedTime';
 import { TimerToggleButton } from './TimerToggleButton';
 import { findRunningSessionId } from '../../domain/recording';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useIsTimerRunning } from '../../hooks/useRecording';
 import { useSessionProject } from '../../hooks/useSessionProject';
 import { useStores } from '../../hooks/useStores';
@@ -12,11 +13,15 @@ import { ProjectCover } from '../projects/ProjectCover';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const STATUS_TEXTS = { running: 'Session in progress', paused: 'Session paused' };
+const COMPACT_STATUS_TEXTS = { running: 'In progress', paused: 'Paused' };
+
 /** A session in progress on this device. Pressing it opens Session (live). */
 export function RecordingBar({ sessionId }: { sessionId: string }) {
   const navigation = useNavigation();
   const isRunning = useIsTimerRunning(sessionId);
   const project = useSessionProject(sessionId);
+  const statusTexts = useIsCompactWidth() ? COMPACT_STATUS_TEXTS : STATUS_TEXTS;
   if (project === undefined) return null;
 
   return (
@@ -31,7 +36,7 @@ export function RecordingBar({ sessionId }: { sessionId: string }) {
             {project.title}
           </Text>
           <Text variant="meta" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {isRunning ? 'Session in progress' : 'Session paused'}
+            {isRunning ? statusTexts.running : statusTexts.paused}
           </Text>
         </View>
         <ElapsedTime sessionId={sessionId} maxFontSize={20} maxWidth={76} />

@@ -41,10 +41,16 @@ export function TimerCard({ sessionId }: { sessionId: string }) {
           <ElapsedTime sessionId={sessionId} maxFontSize={TIMER_FONT_SIZE} maxWidth={timeSize.width} />
         </Touchable>
       </View>
-      <View className="items-center gap-1">
+      <View>
         <TimerToggleButton sessionId={sessionId} size="extraLarge" />
         {!isRunning && (
-          <Text aria-hidden variant="chip" color="accent" maxFontSizeMultiplier={1.3}>
+          <Text
+            aria-hidden
+            variant="chip"
+            color="accent"
+            maxFontSizeMultiplier={1.2}
+            className="absolute -left-2 -right-2 top-[73px] text-center"
+          >
             Continue
           </Text>
         )}

@@ -1,4 +1,4 @@
-import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import { useEffect } from 'react';
 
 import { useCurrentOverlay, useOverlayControls } from '../../hooks/useOverlay';
@@ -29,7 +29,7 @@ function CameraDeniedSheet({ onChoice }: { onChoice: (usesLibrary: boolean) => v
       title="The camera is off for Benchnote"
       description="You can pick photos from your library instead, or allow the camera in your phone’s settings."
     >
-      <Button label="Choose from library" icon={Image02Icon} onPress={chooseLibrary} />
+      <Button label="Choose from library" icon={Image01Icon} onPress={chooseLibrary} />
       <Button label="Open settings" variant="outline" onPress={chooseSettings} />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import { View } from 'react-native';
 
 import { ProjectCover } from './ProjectCover';
@@ -34,7 +34,7 @@ function CoverSheet({ project, onChangeCover }: CoverFieldProps) {
         <Button
           label="Always use the newest photo"
           variant="secondary"
-          className="mt-2 flex-1"
+          className="flex-1"
           onPress={() => selectCover(null)}
         />
       }
@@ -59,7 +59,7 @@ export function CoverField({ project, onChangeCover }: CoverFieldProps) {
       {hasPhotos ? (
         <View className="absolute bottom-2 right-3">
           <ChipButton
-            icon={Image02Icon}
+            icon={Image01Icon}
             label="Change cover"
             tone="overlay"
             onPress={() => openOverlay(<CoverSheet project={project} onChangeCover={onChangeCover} />)}

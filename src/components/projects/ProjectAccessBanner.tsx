@@ -1,4 +1,4 @@
-import Archive02Icon from '@hugeicons/core-free-icons/Archive02Icon';
+import Archive03Icon from '@hugeicons/core-free-icons/Archive03Icon';
 import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon';
 
 import type { ProjectAccess } from '../../domain/gates';
@@ -9,7 +9,7 @@ export function ProjectAccessBanner({ access }: { access: ProjectAccess }) {
   if (access === 'archived') {
     return (
       <Banner
-        icon={Archive02Icon}
+        icon={Archive03Icon}
         tone="card"
         title="Archived"
         message="Everything here is kept. Unarchive it to log more sessions."

@@ -25,7 +25,7 @@ export function ProjectRow({ project }: { project: Project }) {
             {project.title}
           </Text>
           {description !== null && (
-            <Text color="secondary" numberOfLines={1}>
+            <Text color="secondary" numberOfLines={2}>
               {description}
             </Text>
           )}

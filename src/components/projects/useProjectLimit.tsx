@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { ProjectCover } from './ProjectCover';
 import { MAX_FREE_ACTIVE_PROJECTS } from '../../domain/limits';
 import type { Project } from '../../domain/records';
@@ -12,6 +14,8 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 
+const MAX_FONT_SCALE_WITH_COVER = 1.3;
+
 interface LimitRequest {
   /** True once the user has archived enough projects for what they began. */
   isAllowed: () => boolean;
@@ -23,11 +27,12 @@ interface LimitRequest {
 
 function ArchiveCandidateRow({ project, onArchive }: { project: Project; onArchive: () => void }) {
   const { lastSessionText } = useProjectSummary(project);
+  const { fontScale } = useWindowDimensions();
   return (
     <ListRow
       title={project.title}
       subtitle={lastSessionText}
-      leading={<ProjectCover project={project} />}
+      leading={fontScale <= MAX_FONT_SCALE_WITH_COVER && <ProjectCover project={project} />}
       action={
         <Button
           label="Archive"

@@ -20,9 +20,8 @@ export function PrintingStep({ report, store, progress }: ReportStepProps & { pr
         {/* Not in the footer, where the second tap of a double tap on Create PDF would press it. */}
         <Button
           label="Cancel"
-          variant="secondary"
-          isCompact
-          className="min-w-[140px] self-center"
+          variant="outline"
+          className="mt-3 min-w-[180px] self-center"
           onPress={store.returnToOptions}
         />
       </ScreenScrollView>

@@ -1,6 +1,6 @@
 import ImageNotFound01Icon from '@hugeicons/core-free-icons/ImageNotFound01Icon';
 import Pdf01Icon from '@hugeicons/core-free-icons/Pdf01Icon';
-import Share08Icon from '@hugeicons/core-free-icons/Share08Icon';
+import Upload01Icon from '@hugeicons/core-free-icons/Upload01Icon';
 import { View } from 'react-native';
 
 import { ReportFrame, type ReportStepProps } from './ReportFrame';
@@ -41,7 +41,7 @@ export function ReadyStep({ report, store, output }: ReportStepProps & { output:
             title="Your report is ready"
             message={
               files.length === 1
-                ? 'Tap it to share, save or print.'
+                ? 'Tap the file to share, save or print it.'
                 : `It’s a big one, so it comes in ${files.length} files. Tap each to share, save or print.`
             }
           />
@@ -53,7 +53,7 @@ export function ReadyStep({ report, store, output }: ReportStepProps & { output:
                 leading={<IconTile icon={Pdf01Icon} tone="accent" />}
                 title={file.fileName}
                 subtitle={`${formatCount(file.pageCount, 'page')} · ${formatByteCount(file.byteCount)}`}
-                trailing={<Icon icon={Share08Icon} size={20} color="accent" />}
+                trailing={<Icon icon={Upload01Icon} size={20} color="accent" />}
                 onPress={() => shareFile(file)}
               />
             ))}

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { formatDuration } from '../../domain/duration';
 import type { Project } from '../../domain/records';
 import type { Resume } from '../../domain/resume';
-import { formatCount } from '../../domain/text';
+import { formatCount, preventLineBreaks } from '../../domain/text';
 import { getDayNumber, getDeviceLocalTime } from '../../domain/time';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { Button } from '../ui/Button';
@@ -39,11 +39,11 @@ export function ProjectHeading({ project, resume }: { project: Project; resume: 
   return (
     <View>
       {!isTitleInline && title}
-      <View className="flex-row items-center gap-2">
+      <View className={`flex-row gap-2 ${isTitleInline ? 'items-center' : 'items-start pt-1'}`}>
         <View className="flex-1">
           {isTitleInline && title}
           <Text variant="meta" color="muted" maxFontSizeMultiplier={1.5}>
-            {[project.category, ...totals].filter(Boolean).join(' · ')}
+            {[project.category, ...totals.map(preventLineBreaks)].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <Button

@@ -1,9 +1,10 @@
 import Mic01Icon from '@hugeicons/core-free-icons/Mic01Icon';
 import Unarchive03Icon from '@hugeicons/core-free-icons/Unarchive03Icon';
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ProjectAccess } from '../../domain/gates';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useIsPro } from '../../hooks/useIsPro';
 import { useRecordingSessionId } from '../../hooks/useRecording';
 import { useSingleTap } from '../../hooks/useSingleTap';
@@ -15,8 +16,6 @@ import { Button } from '../ui/Button';
 import { PlayFilledIcon } from '../ui/filledIcons';
 import { ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
-
-const MIN_WIDTH_FOR_CONTINUE_ICON = 360;
 
 function VoiceButton({ projectId }: { projectId: string }) {
   const navigation = useNavigation();
@@ -52,8 +51,7 @@ export function ResumeFooter({ projectId, access }: { projectId: string; access:
   const isRecording = useRecordingSessionId(projectId) !== undefined;
   // Start session replaces Unarchive, so a double tap would start the timer.
   const runMainAction = useSingleTap((action: () => void) => action());
-  const { width, fontScale } = useWindowDimensions();
-  const hasIconSpace = !isRecording || width / fontScale >= MIN_WIDTH_FOR_CONTINUE_ICON;
+  const isCompactWidth = useIsCompactWidth();
 
   if (isRecording || access === 'writable') {
     return (
@@ -61,7 +59,7 @@ export function ResumeFooter({ projectId, access }: { projectId: string; access:
         {access === 'writable' && <VoiceButton projectId={projectId} />}
         <Button
           label={isRecording ? 'Continue session' : 'Start session'}
-          icon={hasIconSpace ? PlayFilledIcon : undefined}
+          icon={isRecording && isCompactWidth ? undefined : PlayFilledIcon}
           className="flex-1"
           onPress={() => runMainAction(() => startWork(projectId))}
         />

@@ -1,4 +1,4 @@
-import Archive02Icon from '@hugeicons/core-free-icons/Archive02Icon';
+import Archive03Icon from '@hugeicons/core-free-icons/Archive03Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
 import Pdf01Icon from '@hugeicons/core-free-icons/Pdf01Icon';
 import Unarchive03Icon from '@hugeicons/core-free-icons/Unarchive03Icon';
@@ -47,7 +47,7 @@ export function useProjectMenuItems(project: Project): MenuItem[] {
 
   return [
     project.status === 'active'
-      ? { label: 'Archive', icon: Archive02Icon, onPress: () => projectActions.archiveProject(project.id) }
+      ? { label: 'Archive', icon: Archive03Icon, onPress: () => projectActions.archiveProject(project.id) }
       : { label: 'Unarchive', icon: Unarchive03Icon, onPress: unarchiveProject },
     { label: 'Report', icon: Pdf01Icon, badge: isPro ? undefined : 'Pro', onPress: openReport },
     { label: 'Delete', icon: Delete02Icon, isDestructive: true, onPress: confirmDeletion },

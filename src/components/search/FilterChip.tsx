@@ -39,7 +39,7 @@ export function FilterChip({ name, valueLabel, isActive, isToggle, onPress }: Fi
       <View className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 ${surfaceClass}`}>
         {!isPro && <Icon icon={SquareLock02Icon} size={14} color={color} />}
         {isCheckbox && isActive && <Icon icon={Tick02Icon} size={14} color={color} strokeWidth={2} />}
-        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
           {valueLabel ?? name}
         </Text>
         {isPro && !isToggle && <Icon icon={ArrowDown01Icon} size={14} color={color} strokeWidth={2} />}

@@ -10,7 +10,7 @@ import { useContextLabel } from './useContextLabel';
 import { useResultNavigation } from './useResultNavigation';
 import { formatDuration } from '../../domain/duration';
 import type { Issue, Photo, Session } from '../../domain/records';
-import { formatCount } from '../../domain/text';
+import { formatCount, preventLineBreaks } from '../../domain/text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { Entry, NextStepEntry, ProjectEntry } from '../../lib/search/searchIndex';
 import { highlightMatches } from '../../lib/search/snippets';
@@ -36,7 +36,7 @@ export function ProjectResultRow({ entry, terms }: RowProps<ProjectEntry>) {
       details={[
         project.status === 'archived' && 'Archived',
         sessionCount === 0 ? 'No sessions yet' : formatCount(sessionCount, 'session'),
-        formatDate(context.localTime),
+        preventLineBreaks(formatDate(context.localTime)),
       ]}
       onPress={() => openProject(project.id)}
     >
@@ -51,7 +51,10 @@ export function SessionResultRow({ entry, terms }: RowProps<Entry<Session>>) {
   const { id, notes, state, durationSec } = entry.record;
   return (
     <ResultRowLayout
-      details={[contextLabel, state === 'draft' ? 'In progress' : durationSec > 0 && formatDuration(durationSec)]}
+      details={[
+        contextLabel,
+        state === 'draft' ? 'In progress' : durationSec > 0 && preventLineBreaks(formatDuration(durationSec)),
+      ]}
       trailingIcon={null}
       onPress={() => openSession(id)}
     >

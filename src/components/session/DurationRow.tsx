@@ -6,24 +6,24 @@ import { Text } from '../ui/Text';
 
 interface DurationRowProps {
   input: DurationInput;
-  isReadOnly?: boolean;
   onChange: (input: DurationInput) => void;
 }
 
-export function DurationRow({ input, isReadOnly, onChange }: DurationRowProps) {
+export function DurationRow({ input, onChange }: DurationRowProps) {
+  const { error } = parseDuration(input);
   return (
-    <NumberFieldRow icon={Clock01Icon} title="Duration" error={parseDuration(input).error}>
+    <NumberFieldRow icon={Clock01Icon} title="Duration" error={error}>
       <NumberField
         label="Hours"
         value={input.hoursText}
-        readOnly={isReadOnly}
+        isInvalid={error !== undefined}
         onChangeText={(hoursText) => onChange({ ...input, hoursText })}
       />
       <Text>h</Text>
       <NumberField
         label="Minutes"
         value={input.minutesText}
-        readOnly={isReadOnly}
+        isInvalid={error !== undefined}
         onChangeText={(minutesText) => onChange({ ...input, minutesText })}
       />
       <Text>min</Text>

@@ -30,7 +30,7 @@ export function RemoteDraftBanner({ session }: { session: Session }) {
       {(isSyncOff || isDraftAbandoned(session, getCurrentTime())) && (
         <Button
           label="Review and save"
-          variant="raised"
+          variant="onTint"
           isCompact
           className="mt-2 self-start"
           onPress={() => navigation.navigate('SessionEdit', { sessionId: session.id })}

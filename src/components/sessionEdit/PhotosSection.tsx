@@ -1,6 +1,6 @@
 import Add01Icon from '@hugeicons/core-free-icons/Add01Icon';
 import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon';
-import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -31,7 +31,7 @@ export function PhotosSection({ form, isReadOnly, viewerTitle, maxCount, onAdd }
 
   const sources = [
     { label: 'Camera', icon: Camera01Icon, onPress: () => onAdd(takePhoto) },
-    { label: 'Library', icon: Image02Icon, onPress: () => onAdd(pickFromLibrary) },
+    { label: 'Library', icon: Image01Icon, onPress: () => onAdd(pickFromLibrary) },
   ];
 
   return (

@@ -1,8 +1,10 @@
 import Calendar03Icon from '@hugeicons/core-free-icons/Calendar03Icon';
+import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
 import { useStore } from 'zustand';
 
 import type { SectionProps } from './sectionProps';
 import { StartTimeSheet } from './StartTimeSheet';
+import { formatDuration } from '../../domain/duration';
 import { getLocalStartTime, moveSessionStart, type LocalTime } from '../../domain/time';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useOverlayControls } from '../../hooks/useOverlay';
@@ -35,9 +37,11 @@ function StartRow({ form, isReadOnly }: SectionProps) {
 
 function FormDurationRow({ form, isReadOnly }: SectionProps) {
   const duration = useStore(form.state, ({ values }) => values.duration);
-  return (
-    <DurationRow input={duration} isReadOnly={isReadOnly} onChange={(input) => form.setValues({ duration: input })} />
-  );
+  if (isReadOnly) {
+    const { durationSec } = form.state.getState().initialValues.session;
+    return <ListRow title="Duration" value={formatDuration(durationSec)} leading={<IconTile icon={Clock01Icon} />} />;
+  }
+  return <DurationRow input={duration} onChange={(input) => form.setValues({ duration: input })} />;
 }
 
 export function TimeSection(props: SectionProps) {

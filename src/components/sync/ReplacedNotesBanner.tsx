@@ -22,7 +22,7 @@ export function ReplacedNotesBanner({ form }: { form: SessionFormStore }) {
       </Text>
       <View className="flex-row flex-wrap gap-2 pt-2">
         <Button label="Add back" variant="inverse" isCompact onPress={restoreLines} />
-        <Button label="Dismiss" variant="raised" isCompact onPress={dismissOffer} />
+        <Button label="Dismiss" variant="onTint" isCompact onPress={dismissOffer} />
       </View>
     </Banner>
   );

@@ -57,13 +57,13 @@ export function SyncFailureList() {
     <>
       <FailureSection
         title="Not uploaded"
-        advice="These are saved here, but your other devices don’t have the latest version."
+        advice="Saved here, but your other devices don’t have the latest version."
         icon={CloudUploadIcon}
         recordKeys={refusedRecords}
       />
       <FailureSection
         title="Couldn’t be read"
-        advice="These were skipped. Update Benchnote on all your devices, then retry."
+        advice="Skipped for now. Update Benchnote on all your devices, then retry."
         icon={CloudDownloadIcon}
         recordKeys={malformedDocuments}
       />

@@ -21,7 +21,7 @@ export function EmptyTimeline({ projectId, isWritable }: { projectId: string; is
           <>
             <Button label="Start the first session" icon={PlayFilledIcon} onPress={() => startWork(projectId)} />
             <Button
-              label="Log an earlier one"
+              label="Add a past session"
               variant="text"
               isCompact
               onPress={() => navigation.navigate('PastSession', { projectId })}

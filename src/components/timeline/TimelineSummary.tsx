@@ -57,10 +57,10 @@ function TimeBarChart({ timeline, onSelectSession }: TimelineSummaryProps) {
     <View className="gap-1">
       <View className="-mx-0.5 flex-row">{bars.map(renderBar)}</View>
       <View aria-hidden className="flex-row justify-between gap-3">
-        <Text variant="meta" color="muted" className="shrink">
+        <Text variant="meta" color="muted" maxFontSizeMultiplier={1.5} className="shrink">
           {periodLabels[0]}
         </Text>
-        <Text variant="meta" color="muted" className="shrink text-right">
+        <Text variant="meta" color="muted" maxFontSizeMultiplier={1.5} className="shrink text-right">
           {endsInCurrentPeriod ? `This ${unit}` : periodLabels.at(-1)}
         </Text>
       </View>

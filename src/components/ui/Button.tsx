@@ -9,9 +9,11 @@ const VARIANTS = {
   secondary: { className: 'bg-card', color: 'foreground' },
   /** For use inside a card. */
   raised: { className: 'bg-raised', color: 'foreground' },
+  /** For use inside a tinted banner. */
+  onTint: { className: 'bg-sheet', color: 'foreground' },
   outline: { className: 'border border-muted', color: 'foreground' },
   inverse: { className: 'bg-foreground', color: 'background' },
-  danger: { className: 'bg-danger', color: 'background' },
+  danger: { className: 'bg-danger-fill', color: 'on-primary' },
   /** For use on the primary gradient. */
   light: { className: 'bg-on-primary', color: 'primary' },
   text: { className: '', color: 'accent' },

@@ -56,7 +56,7 @@ export function CalendarPicker(props: CalendarPickerProps) {
   const days = Array.from({ length: GRID_DAY_COUNT }, (_, index) => gridStart + index * DAY_MS);
 
   return (
-    <View>
+    <View className="-mx-2.5">
       <View className="flex-row items-center justify-between">
         <IconButton
           icon={ArrowLeft01Icon}

@@ -35,6 +35,7 @@ export function NumberField(props: TextFieldProps) {
       isCompact
       isLabelHidden
       selectTextOnFocus
+      hitSlop={2}
       keyboardType="number-pad"
       placeholder="0"
       className="w-11"

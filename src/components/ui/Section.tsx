@@ -18,7 +18,7 @@ export function Section({ title, detail, action, children }: SectionProps) {
   return (
     <View className={action ? '-mt-2' : 'gap-2 pt-1'}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text role="heading" variant="heading" className="shrink">
+        <Text role="heading" variant="heading" className={`shrink ${action ? 'py-1.5' : ''}`}>
           {title}
         </Text>
         {detail ? (

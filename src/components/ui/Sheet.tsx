@@ -70,7 +70,7 @@ export function Sheet({ title, description, hasUnsavedChanges, onDismiss, footer
         <View
           role="dialog"
           aria-label={title}
-          className="shrink rounded-t-sheet bg-sheet"
+          className="-mx-px -mb-px shrink rounded-t-sheet border border-border bg-sheet"
           onAccessibilityEscape={requestDismiss}
         >
           <GestureDetector gesture={panGesture}>
@@ -89,7 +89,7 @@ export function Sheet({ title, description, hasUnsavedChanges, onDismiss, footer
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerClassName="gap-3 px-4 pb-3"
+              contentContainerClassName={`gap-3 px-4 ${footer ? '' : 'pb-3'}`}
             >
               {description ? (
                 <Text color="secondary" className="text-center">
@@ -99,7 +99,7 @@ export function Sheet({ title, description, hasUnsavedChanges, onDismiss, footer
               <DeferredMount>{children}</DeferredMount>
             </ScrollView>
           )}
-          {footer ? <View className="flex-row gap-2 px-4 pb-3">{footer}</View> : null}
+          {footer ? <View className="flex-row gap-2 px-4 py-3">{footer}</View> : null}
           <Animated.View style={spacerStyle} />
         </View>
       </Animated.View>

@@ -13,7 +13,7 @@ export function StatRow({ stats, isCentered }: StatRowProps) {
       {stats.map(({ label, value }) => (
         <View key={label} accessible className={isCentered ? 'items-center' : ''}>
           <Text variant="title">{value}</Text>
-          <Text variant="meta" color="muted">
+          <Text variant="meta" color="muted" maxFontSizeMultiplier={1.5}>
             {label}
           </Text>
         </View>

@@ -11,6 +11,11 @@ const VARIANT_CLASSES = {
   chip: 'font-label text-meta',
 };
 
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
+/** Large faces scale less, and keep their order of size. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { largeTitle: 1.5, title: 1.5, heading: 1.75 };
+
 const COLOR_CLASSES = {
   foreground: 'text-foreground',
   secondary: 'text-secondary',
@@ -28,7 +33,7 @@ const COLOR_CLASSES = {
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: TextColor;
   className?: string;
 }
@@ -36,7 +41,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'foreground', className = '', ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'largeTitle' || variant === 'title' ? 1.5 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     />

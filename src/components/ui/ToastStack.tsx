@@ -13,9 +13,11 @@ import { Text } from './Text';
 import { TONES } from './tones';
 import { Touchable } from './Touchable';
 import { FLOATING_SHADOW } from '../../constants/colors';
+import { useColors } from '../../hooks/useColors';
 import { useStores } from '../../hooks/useStores';
 import type { Toast } from '../../store/toastStore';
 
+const BORDER_ALPHA_HEX = '66';
 const TOAST_ICONS = { success: CheckmarkCircle02Icon, danger: AlertCircleIcon, accent: InformationCircleIcon };
 
 interface ToastCardProps extends Pick<Toast, 'tone' | 'message'> {
@@ -26,11 +28,12 @@ interface ToastCardProps extends Pick<Toast, 'tone' | 'message'> {
 
 function ToastCard({ tone, message, actionLabel, onAction }: ToastCardProps) {
   const { color, backgroundClass } = TONES[tone];
+  const colors = useColors();
   return (
     <SlideIn>
       <View
-        className={`mx-4 mb-2 flex-row items-center gap-3 rounded-card py-1.5 pl-2.5 pr-1 ${backgroundClass}`}
-        style={FLOATING_SHADOW}
+        className={`mx-4 mb-2 flex-row items-center gap-3 rounded-card border py-1.5 pl-2.5 pr-1 ${backgroundClass}`}
+        style={{ ...FLOATING_SHADOW, borderColor: colors[color] + BORDER_ALPHA_HEX }}
       >
         <View className="h-9 w-9 items-center justify-center rounded-photo bg-sheet">
           <Icon icon={TOAST_ICONS[tone]} size={20} color={color} />

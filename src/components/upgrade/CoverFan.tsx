@@ -27,7 +27,7 @@ export function CoverFan({ height }: { height: number }) {
         return (
           <View
             key={projectIndex}
-            className="absolute rounded-[20px] bg-raised p-1"
+            className="absolute rounded-[20px] bg-on-primary p-1"
             style={{ ...FLOATING_SHADOW, width, height, transform }}
           >
             <View className="flex-1 overflow-hidden rounded-card">

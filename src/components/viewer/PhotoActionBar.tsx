@@ -1,6 +1,6 @@
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon';
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon';
-import Image02Icon from '@hugeicons/core-free-icons/Image02Icon';
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon';
 import Upload01Icon from '@hugeicons/core-free-icons/Upload01Icon';
 import { View } from 'react-native';
 
@@ -55,7 +55,7 @@ export function PhotoActionBar({ photo, isCover, editor }: PhotoActionBarProps) 
     <View className="flex-row px-2">
       {editor && (
         <PhotoAction
-          icon={isCover ? CheckmarkCircle02Icon : Image02Icon}
+          icon={isCover ? CheckmarkCircle02Icon : Image01Icon}
           label={isCover ? 'Project cover' : 'Use as cover'}
           color={isCover ? 'accent' : 'foreground'}
           onPress={() => editor.setCover(photo)}

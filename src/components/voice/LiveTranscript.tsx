@@ -44,7 +44,7 @@ export function LiveTranscript({ recorder, children }: { recorder: VoiceRecorder
     <View className="flex-1">
       <ScrollView
         ref={scrollRef}
-        contentContainerClassName="grow justify-between gap-4 px-5 pb-3 pt-5"
+        contentContainerClassName="grow justify-between gap-4 px-4 pb-3 pt-5"
         onContentSizeChange={scrollToEnd}
         onLayout={scrollToEnd}
       >

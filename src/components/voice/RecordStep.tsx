@@ -1,5 +1,5 @@
-import KeyboardIcon from '@hugeicons/core-free-icons/KeyboardIcon';
 import SecurityCheckIcon from '@hugeicons/core-free-icons/SecurityCheckIcon';
+import TextFontIcon from '@hugeicons/core-free-icons/TextFontIcon';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -33,7 +33,7 @@ export function RecordStep({ capture, project, onSubmit }: StepProps) {
 
   const footer = isPaused && hasText && (
     <ScreenFooter>
-      <Button label="Type" icon={KeyboardIcon} variant="secondary" onPress={capture.startTyping} />
+      <Button label="Type" icon={TextFontIcon} variant="secondary" onPress={capture.startTyping} />
       <Button label="Review" className="flex-1" onPress={onSubmit} />
     </ScreenFooter>
   );

@@ -7,7 +7,7 @@ import { Banner } from '../ui/Banner';
 import { Button, type ButtonProps } from '../ui/Button';
 
 function BannerButton(props: ButtonProps) {
-  return <Button variant="raised" isCompact className="mt-2 self-start" {...props} />;
+  return <Button variant="onTint" isCompact className="mt-2 self-start" {...props} />;
 }
 
 function DownloadLanguageButton() {

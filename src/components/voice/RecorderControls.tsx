@@ -28,7 +28,7 @@ function RecordedTime({ recorder }: { recorder: VoiceRecorderStore }) {
   return (
     <View accessible role="timer" aria-label={`${elapsedText} of ${limitText}`} className="flex-row items-baseline">
       {/* DM Sans has no tabular figures, so a fixed width keeps the row still. */}
-      <Text variant="largeTitle" color={color} maxFontSizeMultiplier={1} className="w-[72px]">
+      <Text variant="largeTitle" color={color} maxFontSizeMultiplier={1} className="w-[72px] pr-1.5 text-right">
         {elapsedText}
       </Text>
       <Text variant="heading" color="muted" maxFontSizeMultiplier={1.5}>{`/ ${limitText}`}</Text>
@@ -63,7 +63,7 @@ function RecordButton({ capture, isPaused }: RecorderControlsProps) {
 
 export function RecorderControls({ capture, isPaused }: RecorderControlsProps) {
   return (
-    <View className="items-center gap-3 pb-2 pt-1">
+    <View className={`items-center gap-3 pt-1 ${isPaused ? 'pb-4' : 'pb-2'}`}>
       {!isPaused && <LevelMeter recorder={capture.recorder} />}
       <RecordedTime recorder={capture.recorder} />
       <View className="h-24 w-24 items-center justify-center rounded-full bg-accent-tint">

@@ -20,7 +20,9 @@ it.each([
   ['2027-01-07T23:59Z', 'Yesterday'],
   ['2027-01-04T19:00Z', '4 days ago'],
   ['2027-01-01T19:00Z', '1 Jan'],
-  ['2026-12-12T19:00Z', '12 Dec 2026'],
+  ['2026-10-10T19:00Z', '10 Oct'],
+  ['2026-10-09T19:00Z', '9 Oct 2026'],
+  ['2028-01-07T19:00Z', '7 Jan 2028'],
 ])('formats %s relative to 8 January 2027 as %j', (start, expected) => {
   expect(britishFormatter.formatRelativeDate(parseLocalTime(start))).toBe(expected);
 });

@@ -4,6 +4,7 @@ import type { Locale } from '../../services/Locale';
 export type DateFormatter = ReturnType<typeof createDateFormatter>;
 
 const FALLBACK_LANGUAGE_TAG = 'en-GB';
+const MAX_RECENT_DAY_COUNT = 90;
 
 /**
  * Timelines and the calendar group days by Gregorian month, so a locale with other months, such as "fa-IR", would label
@@ -14,7 +15,12 @@ function hasGregorianMonths(languageTag: string): boolean {
   return monthFormat.format(Date.UTC(2027, 0, 1)) === monthFormat.format(Date.UTC(2027, 0, 31));
 }
 
-/** Formats `LocalTime` values in the phone's locale. Dates outside the current year include the year. */
+function isYearImplied(localTime: LocalTime, today: LocalTime): boolean {
+  const daysAgo = getDayNumber(today) - getDayNumber(localTime);
+  return getYearStart(localTime) === getYearStart(today) || (daysAgo > 0 && daysAgo <= MAX_RECENT_DAY_COUNT);
+}
+
+/** Formats `LocalTime` values in the phone's locale. A date includes its year unless it is this year's or recent. */
 export function createDateFormatter(locale: Locale, getCurrentTime: () => number) {
   let languageTag: string | undefined;
 
@@ -34,7 +40,7 @@ export function createDateFormatter(locale: Locale, getCurrentTime: () => number
     const formatWithoutYear = createFormat(options);
     const formatWithYear = createFormat({ ...options, year: 'numeric' });
     return (localTime: LocalTime) =>
-      getYearStart(localTime) === getYearStart(getToday()) ? formatWithoutYear(localTime) : formatWithYear(localTime);
+      isYearImplied(localTime, getToday()) ? formatWithoutYear(localTime) : formatWithYear(localTime);
   }
 
   const formatDate = createFormatWithOptionalYear({ day: 'numeric', month: 'short' });

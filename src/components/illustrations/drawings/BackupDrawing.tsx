@@ -1,7 +1,6 @@
 import { G, Rect } from 'react-native-svg';
 
 import { ART_COLORS } from '../illustrationColors';
-import { Badge } from '../parts/Badge';
 import { Paper } from '../parts/Paper';
 import { Picture } from '../parts/Picture';
 import { Sparkle } from '../parts/Sparkle';
@@ -25,7 +24,6 @@ export function BackupDrawing() {
       <Rect x={51} y={92} width={138} height={19} rx={7} fill={ART_COLORS.violetLight} />
       <Rect x={97} y={127} width={46} height={22} rx={6} fill={ART_COLORS.paper} />
       <TextLines x={108} y={138} widths={[24]} />
-      <Badge kind="check" x={183} y={152} scale={1.15} />
       <Sparkle x={204} y={26} />
       <Sparkle x={42} y={26} scale={0.6} />
     </G>

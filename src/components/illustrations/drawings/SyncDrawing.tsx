@@ -1,7 +1,6 @@
 import { G } from 'react-native-svg';
 
 import { ART_COLORS } from '../illustrationColors';
-import { Badge } from '../parts/Badge';
 import { Cloud } from '../parts/Cloud';
 import { Phone } from '../parts/Phone';
 import { Sparkle } from '../parts/Sparkle';
@@ -13,7 +12,6 @@ export function SyncDrawing() {
       <Phone transform="translate(26 80) rotate(-7)" />
       <Phone transform="translate(161 73) rotate(7)" />
       <Cloud transform="translate(120 44)" />
-      <Badge kind="check" x={118} y={50} />
       <Stroke d="M100 116q20-16 40 0M140 106v10h-10" color={ART_COLORS.violetLight} width={4.5} />
       <Stroke d="M140 136q-20 16-40 0M100 146v-10h10" color={ART_COLORS.orange} width={4.5} />
       <Sparkle x={186} y={22} />
