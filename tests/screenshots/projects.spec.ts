@@ -115,3 +115,28 @@ test('failed read at launch', async ({ page }) => {
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'launch-error');
 });
+
+test('only an archived project, with the longest title', async ({ page }) => {
+  const title = 'Scratch-built 1/48 Supermarine Walrus with folding wings and a catapult trolley';
+  await saveRecords(page, { projects: [buildProject({ status: 'archived', title })] });
+  await pressButton(page, /^Archived/);
+  await captureScreen(page, 'projects-all-archived');
+  await pressButton(page, /^Scratch/);
+  await pressButton(page, 'Edit project');
+  await captureScreen(page, 'edit-project-long-text');
+});
+
+for (const [name, key, value] of [
+  ['launch-newer-format', 'format', '2'],
+  ['launch-damaged', 'shard:00', '{'],
+]) {
+  test(`launch with ${value} stored under ${key}`, async ({ page }) => {
+    await page.evaluate(
+      (entry) => globalThis.benchnote.stores.services.keyValueStorage.multiSet([entry]),
+      [key, value],
+    );
+    await page.reload();
+    await page.getByRole('heading').first().waitFor();
+    await captureScreen(page, name);
+  });
+}

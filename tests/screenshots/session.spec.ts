@@ -74,3 +74,21 @@ test('timer left running', async ({ page }) => {
   await page.getByRole('heading', { name: 'Your timer kept running' }).waitFor();
   await captureScreen(page, 'live-idle');
 });
+
+test('long session, its menu and its Resume', async ({ page }) => {
+  for (const part of ['canopy', 'spinner', 'wheels', 'exhausts', 'rudder', 'flaps', 'aerial mast', 'pitot tube']) {
+    await fillField(page, 'Note', `Painted the ${part}`);
+    await pressButton(page, 'Add note');
+  }
+  await captureScreen(page, 'live-scrolled');
+  await pressButton(page, 'Session options');
+  await captureScreen(page, 'live-menu');
+  await page.keyboard.press('Escape');
+  await pressButton(page, 'Minimize');
+  await pressButton(page, /^1\/72 Spitfire/);
+  await captureScreen(page, 'resume-running');
+  await pressButton(page, 'Continue session');
+  await pressButton(page, 'Finish');
+  await pressButton(page, '+2 more');
+  await captureScreen(page, 'resume-steps');
+});

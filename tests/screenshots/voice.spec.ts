@@ -147,3 +147,10 @@ test.describe('in German', () => {
     await captureScreen(page, 'voice-other-language');
   });
 });
+
+test('review during a session in progress', async ({ page }) => {
+  await pressButton(page, 'Start session');
+  await pressButton(page, 'Minimize');
+  await reviewTypedText(page, 'Sprayed the matt coat. Used three ml of matt varnish.');
+  await captureScreen(page, 'voice-review-in-session');
+});

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 
 /** The default viewport and color scheme come last, so that the page is left in them. */
 const VIEWPORTS = [
+  { width: 430, height: 932 },
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];
@@ -21,7 +22,7 @@ async function findSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
-/** Writes `screenshots/<name>-<scheme>-<width>.png` for both schemes and widths, and scans each scheme with axe. */
+/** Writes `screenshots/<name>-<scheme>-<width>.png` for each scheme and width, and scans each scheme with axe. */
 export async function captureScreen(page, name) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
