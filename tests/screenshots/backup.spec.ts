@@ -126,7 +126,7 @@ test('restore errors', async ({ page }) => {
   await captureStep(page, 'The file couldn’t be opened', 'backup-restore-unreadable');
   await setReturnValue(page, 'cacheFiles', 'getFreeByteCount', 64e9);
   await setReturnValue(page, 'documentFiles', 'getFreeByteCount', 0);
-  await chooseBackupBytes(page, 'Choose another file', bytes);
+  await chooseBackupBytes(page, 'Try again', bytes);
   await pressButton(page, 'Restore');
   await captureStep(page, 'The backup couldn’t be restored', 'backup-restore-failed');
   await setReturnValue(page, 'documentFiles', 'getFreeByteCount', 64e9);

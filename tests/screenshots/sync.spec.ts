@@ -110,3 +110,14 @@ test('replaced notes', async ({ page }) => {
   await page.getByRole('button', { name: 'Add back' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'sync-replaced-notes');
 });
+
+test('a session in progress on another device', async ({ page }) => {
+  await saveRecords(page, { ...records, sessions: [{ ...session, state: 'draft', updatedAt: Date.now() }] });
+  await openSyncScreen(page);
+  await pressButton(page, 'Sign in with Apple');
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Projects' }).click();
+  await pressButton(page, /^Walnut side table/);
+  await page.getByText('In progress on another device').waitFor();
+  await captureScreen(page, 'resume-remote-draft');
+});

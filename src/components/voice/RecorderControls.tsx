@@ -19,7 +19,7 @@ const WARNING_REMAINING_SEC = 15;
 /** Returns "0:19" rather than "00:19". */
 const formatRecordedTime = (durationSec: number) => formatElapsedTime(durationSec).replace(/^0/, '');
 
-function RecordedTime({ recorder }: { recorder: VoiceRecorderStore }) {
+function RecordedTime({ recorder, isPaused }: { recorder: VoiceRecorderStore; isPaused: boolean }) {
   const elapsedSec = useStore(recorder.state, (state) => state.elapsedSec);
   const elapsedText = formatRecordedTime(elapsedSec);
   const limitText = formatRecordedTime(MAX_VOICE_DURATION_SEC);
@@ -27,8 +27,8 @@ function RecordedTime({ recorder }: { recorder: VoiceRecorderStore }) {
 
   return (
     <View accessible role="timer" aria-label={`${elapsedText} of ${limitText}`} className="flex-row items-baseline">
-      {/* DM Sans has no tabular figures, so a fixed width keeps the row still. */}
-      <Text variant="largeTitle" color={color} maxFontSizeMultiplier={1} className="w-[72px] pr-1.5 text-right">
+      {/* DM Sans has no tabular figures, so a fixed width keeps the row still while the time runs. */}
+      <Text variant="largeTitle" color={color} maxFontSizeMultiplier={1} className={isPaused ? 'pr-1.5' : 'w-[72px]'}>
         {elapsedText}
       </Text>
       <Text variant="heading" color="muted" maxFontSizeMultiplier={1.5}>{`/ ${limitText}`}</Text>
@@ -65,7 +65,7 @@ export function RecorderControls({ capture, isPaused }: RecorderControlsProps) {
   return (
     <View className={`items-center gap-3 pt-1 ${isPaused ? 'pb-4' : 'pb-2'}`}>
       {!isPaused && <LevelMeter recorder={capture.recorder} />}
-      <RecordedTime recorder={capture.recorder} />
+      <RecordedTime recorder={capture.recorder} isPaused={isPaused} />
       <View className="h-24 w-24 items-center justify-center rounded-full bg-accent-tint">
         <RecordButton capture={capture} isPaused={isPaused} />
       </View>
