@@ -32,3 +32,9 @@ it('returns later items at once, so that a scrolled list keeps its offset', asyn
 
   expect([...renderedCounts]).toEqual([50]);
 });
+
+it('returns all items in the first render if they fit in one batch', async () => {
+  const { renderedCounts } = await renderBatchedItems(1000, Infinity);
+
+  expect([...renderedCounts]).toEqual([1000]);
+});

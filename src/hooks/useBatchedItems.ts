@@ -17,5 +17,6 @@ export function useBatchedItems<Item>(items: readonly Item[], batchSize: number)
     if (isBatchRendered && itemCount < nextCount) setItemCount(nextCount);
   }, [isBatchRendered, itemCount, nextCount]);
 
-  return useMemo(() => (itemCount < items.length ? items.slice(0, itemCount) : items), [items, itemCount]);
+  const isComplete = Math.max(itemCount, batchSize) >= items.length;
+  return useMemo(() => (isComplete ? items : items.slice(0, itemCount)), [items, itemCount, isComplete]);
 }

@@ -11,11 +11,8 @@ test.beforeEach(async ({ page }) => {
   await saveRecords(page, generateJournal({ seed: 1, sessionCounts: [1000] }));
   await pressButton(page, /build 1/);
   await pressButton(page, 'Timeline');
-  // The preview has no transition, so the first press can precede the list's last batch.
-  await expect(async () => {
-    await pressButton(page, /^2024: /);
-    await expect(getCard(page, '3[01] Dec 2024')).toBeInViewport({ timeout: 5000 });
-  }).toPass();
+  await pressButton(page, /^2024: /);
+  await expect(getCard(page, '3[01] Dec 2024')).toBeInViewport();
 });
 
 test('a bar scrolls to its period without mounting the cards on the way', async ({ page }) => {

@@ -1,5 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import type { FlashListRef, ScrollToIndexParams } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -25,6 +25,7 @@ export function TimelineList({ projectId, timeline }: { projectId: string; timel
   const recordingSessionId = useRecordingSessionId(projectId);
   // Kept here because cards are recycled.
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const [scrollTarget, setScrollTarget] = useState<ScrollToIndexParams | null>(null);
 
   const toggleExpanded = useCallback((sessionId: string) => {
     setExpandedIds((ids) => (ids.includes(sessionId) ? ids.filter((id) => id !== sessionId) : [...ids, sessionId]));
@@ -32,8 +33,12 @@ export function TimelineList({ projectId, timeline }: { projectId: string; timel
 
   function scrollToSession(sessionId: string) {
     const index = timeline.items.findIndex((item) => item.key === sessionId);
-    void listRef.current?.scrollToIndex({ index, viewOffset: -MONTH_HEADING_HEIGHT, animated: !isMotionReduced });
+    setScrollTarget({ index, viewOffset: -MONTH_HEADING_HEIGHT, animated: !isMotionReduced });
   }
+
+  useEffect(() => {
+    if (scrollTarget !== null) void listRef.current?.scrollToIndex(scrollTarget);
+  }, [scrollTarget]);
 
   function renderItem({ item }: { item: TimelineItem }) {
     switch (item.type) {
@@ -74,7 +79,8 @@ export function TimelineList({ projectId, timeline }: { projectId: string; timel
       ref={listRef}
       data={timeline.items}
       stickyType="month"
-      batchSize={1}
+      // The target of a scroll may be in a batch that the list does not have yet.
+      batchSize={scrollTarget === null ? 1 : Infinity}
       renderItem={renderItem}
       ListHeaderComponent={<TimelineSummary timeline={timeline} onSelectSession={scrollToSession} />}
     />
