@@ -19,6 +19,10 @@ export function isTimerRunning(timer: Timer): boolean {
   return timer.intervalStartedAt !== null;
 }
 
+export function isTimerIdle(timer: Timer, nowMs: number): boolean {
+  return nowMs - timer.lastActivityAt >= IDLE_THRESHOLD_MS;
+}
+
 function getElapsedMs(timer: Timer, nowMs: number): number {
   // Clamp to 0: the device clock can move backward while intervalStartedAt is set.
   const runningMs = timer.intervalStartedAt === null ? 0 : Math.max(0, nowMs - timer.intervalStartedAt);
@@ -58,7 +62,7 @@ export function setElapsedSec(timer: Timer, elapsedSec: number, nowMs: number): 
 /** Returns the elapsed time at the last activity if the timer has since run for four hours or more, else `null`. */
 export function getElapsedSecBeforeIdle(timer: Timer, nowMs: number): number | null {
   const { accumulatedMs, intervalStartedAt, lastActivityAt } = timer;
-  if (intervalStartedAt === null || nowMs - lastActivityAt < IDLE_THRESHOLD_MS) return null;
+  if (intervalStartedAt === null || !isTimerIdle(timer, nowMs)) return null;
   // The timer has run without a pause since lastActivityAt, which precedes intervalStartedAt after a checkpoint.
   const elapsedMs = accumulatedMs + lastActivityAt - intervalStartedAt;
   return Math.min(MAX_DURATION_SEC, Math.floor(elapsedMs / SECOND_MS));

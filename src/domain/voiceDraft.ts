@@ -31,7 +31,7 @@ export const EMPTY_VOICE_DRAFT: VoiceDraft = {
   spokenDurationSec: null,
   typedDurationSec: null,
   isShownStepChecked: null,
-  joinsRecording: true,
+  joinsRecording: false,
 };
 
 export function getDraftDurationSec(draft: VoiceDraft): number {

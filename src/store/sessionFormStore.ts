@@ -18,6 +18,8 @@ interface SessionFormOptions {
   limitPhotoUris?: ImportTarget['limitUris'];
   /** Replaces the journal's `saveEdits` as the function that writes the form. */
   saveEdits?: (edits: RecordSet) => void;
+  /** Returns a message that replaces "Session saved". */
+  getSavedMessage?: () => string | undefined;
 }
 
 export type SessionFormStore = ReturnType<typeof createSessionFormStore>;
@@ -101,7 +103,7 @@ export function createSessionFormStore(stores: AppStores, session: Session, opti
 
     writeEdits();
     closeForm();
-    toastStore.showSuccess('Session saved');
+    toastStore.showSuccess(options.getSavedMessage?.() ?? 'Session saved');
   }
 
   return {

@@ -167,6 +167,7 @@ describe('with a session in progress', () => {
   beforeEach(() => {
     sessionId = stores.recordingActions.startWork(project.id);
     stores.sessionActions.updateNotes(sessionId, () => 'Primed');
+    review = createVoiceReviewStore(stores, project.id);
     review.putItem(createTextItem('work', 'Sanded'));
     review.setDuration(3000);
   });
@@ -196,7 +197,23 @@ describe('with a session in progress', () => {
 
     await review.saveReview();
 
-    expect(getToastMessage()).toBe('Notes can be up to 2,000 characters.');
+    expect(getToastMessage()).toMatch(/^The session in progress has no room for these notes/);
+  });
+
+  it('makes a spoken next step newer than the one typed in the session', async () => {
+    stores.entryActions.setInputs(sessionId, { nextStepText: 'Stain' });
+    review.putItem(createTextItem('nextSteps', 'Varnish'));
+    await review.saveReview();
+
+    stores.recordingActions.finishRecording(sessionId);
+
+    expect(getOpenStepTexts()).toEqual(['Varnish', 'Stain']);
+  });
+
+  it('does not join it by default after four hours without activity', () => {
+    jest.setSystemTime(TEST_NOW + 4 * 3_600_000);
+
+    expect(createVoiceReviewStore(stores, project.id).state.getState().joinsRecording).toBe(false);
   });
 
   it('creates a separate session if the user chooses that', async () => {

@@ -9,8 +9,9 @@ import { getKnownMaterials } from '../domain/materials';
 import { joinNotes } from '../domain/notes';
 import type { RecordSet, Session } from '../domain/records';
 import { createFormSession } from '../domain/sessionForm';
-import { formatCount } from '../domain/text';
+import { collapseWhitespace, formatCount } from '../domain/text';
 import { getDeviceUtcOffsetMin, SECOND_MS } from '../domain/time';
+import { isTimerIdle } from '../domain/timer';
 import {
   createDraftEntries,
   EMPTY_VOICE_DRAFT,
@@ -20,7 +21,9 @@ import {
   getDraftStepEdits,
 } from '../domain/voiceDraft';
 import {
+  createTextItem,
   findItemsError,
+  getListItems,
   getWorkNotes,
   type VoiceItem,
   type VoiceItemFields,
@@ -30,6 +33,7 @@ import { MAX_VOICE_PHOTO_COUNT } from '../domain/voiceLimits';
 import { parseTranscript } from '../lib/speech/parseTranscript';
 
 const PHOTO_LIMIT_MESSAGE = `A voice capture can have up to ${MAX_VOICE_PHOTO_COUNT} photos.`;
+const NOTES_FULL_MESSAGE = 'The session in progress has no room for these notes. Untick it to save them on their own.';
 
 export type VoiceReviewStore = ReturnType<typeof createVoiceReviewStore>;
 
@@ -42,8 +46,14 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     storedForm?.initialValues.session ??
     createFormSession({ id: createId(), projectId, startedAt: getCurrentTime(), source: 'voice' });
   const capturedAt = session.startedAt;
-  const form = createSessionFormStore(stores, session, { limitPhotoUris, saveEdits });
-  const state = createStore(() => storedForm?.voiceCapture?.draft ?? EMPTY_VOICE_DRAFT);
+  const form = createSessionFormStore(stores, session, {
+    limitPhotoUris,
+    saveEdits,
+    getSavedMessage: () => (getTargetSession() ? 'Added to the session in progress' : undefined),
+  });
+  const timer = recordingStore.getProjectRecording(projectId)?.timer;
+  const joinsRecording = timer !== undefined && !isTimerIdle(timer, capturedAt);
+  const state = createStore(() => storedForm?.voiceCapture?.draft ?? { ...EMPTY_VOICE_DRAFT, joinsRecording });
 
   const getItems = () => state.getState().items;
   const editItems = (items: readonly VoiceItem[]) => state.setState({ items, hasEditedItems: true });
@@ -113,8 +123,9 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     if (form.state.getState().status !== 'editing') return;
     const draft = state.getState();
     const combinedNotes = joinNotes([getTargetSession()?.notes ?? '', getWorkNotes(draft.items)]);
-    const error = findItemsError(draft.items) ?? getFieldError('notes', combinedNotes);
+    const error = findItemsError(draft.items);
     if (error !== null) return toastStore.showError(error);
+    if (getFieldError('notes', combinedNotes) !== null) return toastStore.showError(NOTES_FULL_MESSAGE);
 
     // The capture describes work that has just ended.
     const durationSec = getDraftDurationSec(draft);
@@ -125,16 +136,23 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
     await form.saveForm();
   }
 
-  function saveEdits(formEdits: RecordSet): void {
-    const journal = journalStore.getJournal();
-    const targetSession = getTargetSession();
-    if (targetSession === undefined) {
-      journalStore.saveEdits(formEdits);
-    } else {
-      journalStore.saveEdits({ ...formEdits, ...getAppendEdits(journal, targetSession, form.state.getState().values) });
-      recordingStore.saveDraft(targetSession.id);
-    }
+  function appendToRecording(targetSession: Session, formEdits: RecordSet): void {
+    const appendEdits = getAppendEdits(journalStore.getJournal(), targetSession, form.state.getState().values);
+    journalStore.saveEdits({ ...formEdits, ...appendEdits });
 
+    // Finish would make a step that was typed earlier the newest, so it is saved now, after the spoken ones.
+    const typedStep = collapseWhitespace(recordingStore.getRecording(targetSession.id)?.nextStepText ?? '');
+    const movesStep = getListItems(getItems(), 'nextSteps').length > 0 && getFieldError('nextStep', typedStep) === null;
+    if (movesStep) putItem(createTextItem('nextSteps', typedStep));
+    recordingStore.saveDraft(targetSession.id, () => (movesStep ? { nextStepText: '' } : {}));
+  }
+
+  function saveEdits(formEdits: RecordSet): void {
+    const targetSession = getTargetSession();
+    if (targetSession === undefined) journalStore.saveEdits(formEdits);
+    else appendToRecording(targetSession, formEdits);
+
+    const journal = journalStore.getJournal();
     const project = journal.getProject(projectId);
     const context = { journal, nowMs: getCurrentTime(), createId };
     if (project !== undefined) journalStore.saveEdits(getDraftStepEdits(state.getState(), project, context));

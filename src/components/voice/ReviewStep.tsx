@@ -59,11 +59,36 @@ function EditGuard({ review, children }: { review: VoiceReviewStore; children: R
   );
 }
 
+function ReviewContent({ capture }: Pick<StepProps, 'capture'>) {
+  const { review } = capture;
+  const isEnglish = useStore(review.state, (draft) => draft.isEnglish);
+  // The latest handler runs first. This component mounts after the navigator has registered its own, even at launch.
+  useScreenBackPress(capture.closeReview);
+
+  return (
+    <ScreenScrollView>
+      <FormBanner form={review.form} />
+      <RecordingChoice review={review} />
+      <TranscriptRow review={review} />
+      {!isEnglish && <LanguageBanner />}
+      {VOICE_LIST_NAMES.map((listName) => (
+        <ReviewList key={listName} review={review} listName={listName} />
+      ))}
+      <ShownStepChoice review={review} />
+      <PhotosSection
+        form={review.form}
+        isReadOnly={false}
+        viewerTitle="Voice capture"
+        maxCount={MAX_VOICE_PHOTO_COUNT}
+        onAdd={review.addPhotos}
+      />
+    </ScreenScrollView>
+  );
+}
+
 export function ReviewStep({ capture, onSubmit }: StepProps) {
   const { review } = capture;
   const goBack = useGoBack();
-  const isEnglish = useStore(review.state, (draft) => draft.isEnglish);
-  useScreenBackPress(capture.closeReview);
 
   return (
     <EditGuard review={review}>
@@ -81,23 +106,7 @@ export function ReviewStep({ capture, onSubmit }: StepProps) {
         }
       >
         <DeferredMount>
-          <ScreenScrollView>
-            <FormBanner form={review.form} />
-            <RecordingChoice review={review} />
-            <TranscriptRow review={review} />
-            {!isEnglish && <LanguageBanner />}
-            {VOICE_LIST_NAMES.map((listName) => (
-              <ReviewList key={listName} review={review} listName={listName} />
-            ))}
-            <ShownStepChoice review={review} />
-            <PhotosSection
-              form={review.form}
-              isReadOnly={false}
-              viewerTitle="Voice capture"
-              maxCount={MAX_VOICE_PHOTO_COUNT}
-              onAdd={review.addPhotos}
-            />
-          </ScreenScrollView>
+          <ReviewContent capture={capture} />
         </DeferredMount>
       </Screen>
     </EditGuard>
