@@ -5,8 +5,11 @@ import type { SharedValue } from 'react-native-reanimated';
 export type OverlayStatus = 'default' | 'unsaved' | 'prompt';
 
 export interface OverlayControls {
-  /** Shows `content` above all screens. Its props are fixed at this call; live data must come from a store. */
-  openOverlay(content: ReactElement): void;
+  /**
+   * Shows `content` above all screens. Its props are fixed at this call; live data must come from a store.
+   * A pending Undo is withdrawn, unless `keepsUndo` is set.
+   */
+  openOverlay(content: ReactElement, options?: { keepsUndo: boolean }): void;
   closeAllOverlays(): void;
   /** Does not ask before discarding input: check `hasUnsavedOverlay` first. */
   closeOverlaysExceptPrompts(): void;

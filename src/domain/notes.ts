@@ -1,3 +1,8 @@
+import { truncateStart } from './text';
+
+/** A line of a card on a 390 pt phone. */
+const CHARACTERS_PER_LINE = 42;
+
 /** Returns the quick notes of a session: the non-blank lines of `notes`. */
 export function splitNotes(notes: string): string[] {
   return notes
@@ -16,17 +21,14 @@ export function replaceNote(notes: string, lineIndex: number, text: string): str
   return joinNotes(splitNotes(notes).map((line, index) => (index === lineIndex ? text : line)));
 }
 
-/** A line of a card on a 390 pt phone. */
-const CHARACTERS_PER_LINE = 42;
-
-/** Returns the last of `notes` that are estimated to fit in `maxLineCount` wrapped lines, and always the very last. */
+/** Returns the last of `notes` that are estimated to fit in `maxLineCount` wrapped lines, else the end of the last one. */
 export function getLatestNotes(notes: readonly string[], maxLineCount: number): string[] {
   const latestNotes: string[] = [];
   let lineCount = 0;
   for (const note of [...notes].reverse()) {
     lineCount += Math.ceil(note.length / CHARACTERS_PER_LINE);
     if (lineCount > maxLineCount && latestNotes.length > 0) break;
-    latestNotes.unshift(note);
+    latestNotes.unshift(truncateStart(note, maxLineCount * CHARACTERS_PER_LINE));
   }
   return latestNotes;
 }

@@ -24,6 +24,14 @@ export function splitGraphemes(text: string): string[] {
   return text.match(GRAPHEME) ?? [];
 }
 
+/** Shortens `text` to its last `maxLength` graphemes, and further to the start of a word if they include one. */
+export function truncateStart(text: string, maxLength: number): string {
+  const graphemes = splitGraphemes(text);
+  if (graphemes.length <= maxLength) return text;
+  const suffix = graphemes.slice(-maxLength).join('');
+  return `…${suffix.slice(suffix.indexOf(' ') + 1)}`;
+}
+
 /** Removes soft hyphens, zero-width characters, direction marks and variation selectors. */
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(/[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F]/g, '');

@@ -185,6 +185,15 @@ describe('Finish', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Primed');
   });
 
+  it('keeps its Undo when a double tap opens the menu of Resume', async () => {
+    await pressButton('Finish');
+
+    await pressButton('Project options');
+    await act(() => device.system.pressBack());
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   it('withdraws its Undo when the session is opened for editing', async () => {
     await addNote('Primed');
     await pressButton('Finish');

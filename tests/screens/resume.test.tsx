@@ -89,6 +89,12 @@ it('shows the last notes of a long session, and counts the earlier ones', async 
   expect(screen.getByText('Cast on\nRibbed\nIncreased\nStopped at row 54')).toBeOnTheScreen();
 });
 
+it('shows the end of a long last note', async () => {
+  await openResume({ sessions: [{ ...session, notes: `${'Planed a leg. '.repeat(20)}Stopped before the fourth.` }] });
+
+  expect(screen.getByText(/^….*Stopped before the fourth\.$/)).toBeOnTheScreen();
+});
+
 it('starts no session on the second tap of a double tap on Unarchive', async () => {
   const device = await openResume();
   await chooseMenuItem('Project options', 'Archive');

@@ -52,6 +52,12 @@ function NoteRow({ sessionId, notes, lineIndex, text }: NoteRowProps) {
   );
 }
 
+/** A note has no id. With its index as the key, restoring an earlier note would mount, and scroll to, the last row. */
+function getNoteKey(lines: readonly string[], lineIndex: number): string {
+  const duplicateCount = lines.slice(0, lineIndex).filter((line) => line === lines[lineIndex]).length;
+  return `${duplicateCount}:${lines[lineIndex]}`;
+}
+
 /** Notes come last, so that a new one appears directly above the field in which it was typed. */
 export function LiveEntryList({ sessionId, projectId }: { sessionId: string; projectId: string }) {
   const { sessionActions } = useStores();
@@ -88,8 +94,8 @@ export function LiveEntryList({ sessionId, projectId }: { sessionId: string; pro
           </SlideIn>
         </LiveItem>
       ))}
-      {splitNotes(notes).map((text, lineIndex) => (
-        <LiveItem key={lineIndex}>
+      {splitNotes(notes).map((text, lineIndex, lines) => (
+        <LiveItem key={getNoteKey(lines, lineIndex)}>
           <SlideIn>
             <NoteRow sessionId={sessionId} notes={notes} lineIndex={lineIndex} text={text} />
           </SlideIn>

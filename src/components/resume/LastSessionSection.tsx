@@ -40,10 +40,7 @@ function NotesRow({ session, caption }: { session: Session; caption?: string }) 
             {captionText}
           </Text>
         )}
-        <Text
-          color={notes.length === 0 ? 'muted' : 'foreground'}
-          numberOfLines={latestNotes.length > 1 ? undefined : maxLineCount}
-        >
+        <Text color={notes.length === 0 ? 'muted' : 'foreground'}>
           {latestNotes.join('\n') || 'No notes in this session'}
         </Text>
       </View>

@@ -87,7 +87,7 @@ export function MenuButton({ icon = MoreHorizontalIcon, items, ...props }: MenuB
   function openMenu({ nativeEvent }: GestureResponderEvent) {
     // A press from a screen reader or keyboard has no coordinates.
     const anchor = { x: nativeEvent.pageX || Infinity, y: nativeEvent.pageY || 3 * ANCHOR_OFFSET };
-    openOverlay(<Menu label={props.label} items={items} anchor={anchor} />);
+    openOverlay(<Menu label={props.label} items={items} anchor={anchor} />, { keepsUndo: true });
   }
 
   return <IconButton icon={icon} onPress={openMenu} {...props} />;

@@ -85,9 +85,9 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
   const controls = useMemo<OverlayControls>(
     () => ({
-      openOverlay(content) {
+      openOverlay(content, options) {
         Keyboard.dismiss();
-        toastStore.dismissUndo();
+        if (!options?.keepsUndo) toastStore.dismissUndo();
         const newEntry = { id: ++lastId.current, content, isClosing: false };
         // A double tap would open the same component twice.
         setEntries((current) =>

@@ -1,6 +1,6 @@
 import { getSourceRanges, normalizeText, type TextRange } from './normalizeText';
 import { splitNotes } from '../../domain/notes';
-import { splitGraphemes } from '../../domain/text';
+import { truncateStart } from '../../domain/text';
 
 export interface TextSegment {
   text: string;
@@ -55,14 +55,6 @@ function selectLines(text: string, terms: readonly string[]): string[] {
   const lineIndices = terms.map((term) => normalizedLines.findIndex((line) => line.includes(term)));
   const matchingLines = lines.filter((_, index) => lineIndices.includes(index));
   return (matchingLines.length > 0 ? matchingLines : lines).slice(0, SNIPPET_LINE_COUNT);
-}
-
-/** Shortens `text` to its last `maxLength` graphemes, and further to the start of a word if they include one. */
-function truncateStart(text: string, maxLength: number): string {
-  const graphemes = splitGraphemes(text);
-  if (graphemes.length <= maxLength) return text;
-  const suffix = graphemes.slice(-maxLength).join('');
-  return `…${suffix.slice(suffix.indexOf(' ') + 1)}`;
 }
 
 /** Returns the matching lines of `text`, with at most `maxContextLength` graphemes before the first match. */
