@@ -10,11 +10,15 @@ import {
   type Entitlement,
   type PlanId,
 } from '../domain/entitlement';
+import { MINUTE_MS } from '../domain/time';
+import { withTimeout } from '../lib/tasks/withTimeout';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/System';
 
 /** About 24.8 days. `setTimeout` fires immediately for a longer delay. */
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+/** Long enough for the store to ask for a password. */
+const RESTORE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
 type RestoreOutcome = 'restored' | 'notFound' | 'cancelled' | 'failed';
@@ -70,7 +74,7 @@ export function createEntitlementStore({ billing, system, getCurrentTime }: Serv
 
   async function restorePurchases(): Promise<RestoreOutcome> {
     try {
-      const result = await billing.restore();
+      const result = await withTimeout(billing.restore(), RESTORE_TIMEOUT_MS, 'restore');
       if (result.status !== 'completed') return result.status;
       saveEntitlement(result.entitlement);
       return isPro() ? 'restored' : 'notFound';

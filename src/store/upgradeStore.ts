@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { CoreStores } from './coreStores';
 import type { PurchaseOutcome } from './entitlementStore';
+import { SECOND_MS } from '../domain/time';
+import { withTimeout } from '../lib/tasks/withTimeout';
 import type { Plan } from '../services/Billing';
+
+const PLANS_TIMEOUT_MS = 20 * SECOND_MS;
 
 interface UpgradeState {
   isLoading: boolean;
@@ -25,7 +29,7 @@ export function createUpgradeStore({ services, entitlementStore }: CoreStores) {
 
   async function loadPlans(): Promise<void> {
     state.setState({ isLoading: true });
-    const plans = await services.billing.getPlans().catch(() => []);
+    const plans = await withTimeout(services.billing.getPlans(), PLANS_TIMEOUT_MS, 'getPlans').catch(() => []);
     state.setState({ isLoading: false, plans, selectedPlan: plans[0] ?? null });
   }
 

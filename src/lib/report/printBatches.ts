@@ -5,6 +5,7 @@ import type { ReportJob } from './reportJob';
 import { renderFontFace } from './styleSheet';
 import { MINUTE_MS } from '../../domain/time';
 import type { PdfPrinter } from '../../services/ReportServices';
+import { withTimeout } from '../tasks/withTimeout';
 
 const PRINT_TIMEOUT_MS = MINUTE_MS;
 
@@ -36,17 +37,10 @@ async function loadFontFaces(pdfPrinter: PdfPrinter): Promise<string> {
 
 /** A file that arrives after the timeout is still moved to `path`, where the next cleanup finds it. */
 function printWithTimeout({ services, report }: ReportJob, html: string, path: string): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () => reject(new Error(`printHtml did not settle within ${PRINT_TIMEOUT_MS} ms`)),
-      PRINT_TIMEOUT_MS,
-    );
-    void services.pdfPrinter
-      .printHtml(html, report.paper)
-      .then((uri) => services.cacheFiles.moveFile(uri, path))
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timeoutId));
-  });
+  const printTask = services.pdfPrinter
+    .printHtml(html, report.paper)
+    .then((uri) => services.cacheFiles.moveFile(uri, path));
+  return withTimeout(printTask, PRINT_TIMEOUT_MS, 'printHtml');
 }
 
 /** Prints the report as a series of small PDFs of whole pages in `cacheFiles`, one print call at a time. */
