@@ -22,16 +22,17 @@ export async function loadAppStores(services: Services) {
   const storedData = await loadStoredData(services.keyValueStorage, services.getCurrentTime());
   const coreStores = createCoreStores(services, storedData);
   const recordingStore = createRecordingStore(coreStores);
+  const photoImportStore = createPhotoImportStore(coreStores, recordingStore);
 
   return {
     ...coreStores,
     recordingStore,
     dateStore: createDateStore(services),
-    photoImportStore: createPhotoImportStore(coreStores, recordingStore),
+    photoImportStore,
     syncStore: createSyncStore(coreStores, recordingStore),
     backupStore: createBackupStore(coreStores),
     widgetStore: createWidgetStore(coreStores),
-    unsavedFormStore: createUnsavedFormStore(coreStores.storageStore),
+    unsavedFormStore: createUnsavedFormStore(coreStores.storageStore, photoImportStore.state.getState()),
     projectActions: createProjectActions(coreStores),
     sessionActions: createSessionActions(coreStores, recordingStore),
     entryActions: createEntryActions(coreStores, recordingStore),

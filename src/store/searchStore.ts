@@ -140,7 +140,7 @@ export function createSearchStore({ journalStore, entitlementStore }: CoreStores
     startUpdates,
     setQuery,
     updateFilters: (changes: Partial<SearchFilters>) => setFilters({ ...state.getState().filters, ...changes }),
-    clearFilters: () => setFilters(DEFAULT_FILTERS),
+    clearFilters: () => setFilters({ ...DEFAULT_FILTERS, sortOrder: state.getState().filters.sortOrder }),
     openGroup: (openGroupName: GroupName) => state.setState({ openGroupName }),
     closeGroup: () => state.setState({ openGroupName: null }),
     setExpandedMaterial: (expandedMaterialKey: string | null) => state.setState({ expandedMaterialKey }),

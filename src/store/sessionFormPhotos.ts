@@ -29,9 +29,11 @@ export function createSessionFormPhotos(
 
   const selectPendingPhotos = ({ imports }: PhotoImportState) => imports.filter((item) => isSameTarget(target, item));
 
+  const isPicking = ({ pickerTarget }: PhotoImportState) => isSameTarget(target, pickerTarget);
+
   /** True from the opening of the picker until its last image is attached. */
   function isImporting(importState: PhotoImportState): boolean {
-    return isSameTarget(target, importState.pickerTarget) || selectPendingPhotos(importState).length > 0;
+    return isPicking(importState) || selectPendingPhotos(importState).length > 0;
   }
 
   function trackTask(task: Promise<boolean>): void {
@@ -68,6 +70,7 @@ export function createSessionFormPhotos(
 
   return {
     selectPendingPhotos,
+    isPicking,
     isImporting,
     /** Includes the photos that are still being encoded. */
     getPhotoCount: () => state.getState().values.photos.length + selectPendingPhotos(queue.state.getState()).length,

@@ -1,6 +1,7 @@
+import type { PhotoImportState } from './photoImportQueue';
 import type { StorageStore } from './storageStore';
 import { removeById, upsertById } from '../domain/collections';
-import type { SessionFormValues } from '../domain/sessionForm';
+import { hasSessionFormChanges, type SessionFormValues } from '../domain/sessionForm';
 import type { VoiceDraft } from '../domain/voiceDraft';
 
 export interface UnsavedVoiceCapture {
@@ -22,8 +23,18 @@ export interface UnsavedForm {
   voiceCapture: UnsavedVoiceCapture | null;
 }
 
+function hasUnsavedWork(form: UnsavedForm, { imports, pickerTarget }: PhotoImportState): boolean {
+  const { initialValues, changedValues } = form;
+  return (
+    form.voiceCapture !== null ||
+    form.addedPhotoIds.length > 0 ||
+    hasSessionFormChanges(initialValues, { ...initialValues, ...changedValues }) ||
+    [...imports, pickerTarget].some((target) => target?.sessionId === form.id)
+  );
+}
+
 /** Keeps each open form on this device from its first edit until Save or Discard, so that it survives a kill. */
-export function createUnsavedFormStore(storageStore: StorageStore) {
+export function createUnsavedFormStore(storageStore: StorageStore, interruptedImports: PhotoImportState) {
   const state = storageStore.createDeviceState<{ forms: UnsavedForm[] }>('unsavedForms', { forms: [] });
 
   const getForms = () => state.getState().forms;
@@ -36,6 +47,8 @@ export function createUnsavedFormStore(storageStore: StorageStore) {
   function removeForm(sessionId: string): void {
     if (getForm(sessionId) !== undefined) state.setState({ forms: removeById(getForms(), sessionId) });
   }
+
+  for (const form of getForms()) if (!hasUnsavedWork(form, interruptedImports)) removeForm(form.id);
 
   return {
     getForms,

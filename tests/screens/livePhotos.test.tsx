@@ -36,6 +36,14 @@ it('shows picked photos while they are being encoded', async () => {
   expect(await screen.findAllByLabelText('Adding photo')).toHaveLength(2);
 });
 
+it('shows progress while the picker loads the chosen photos', async () => {
+  jest.spyOn(device.photoPicker, 'pickPhotos').mockImplementation(neverSettle);
+
+  await pressButton('Library');
+
+  expect(await screen.findAllByLabelText('Adding photo')).toHaveLength(1);
+});
+
 it('offers the library when the camera is denied', async () => {
   jest.spyOn(device.photoPicker, 'takePhoto').mockResolvedValue({ status: 'denied' });
 

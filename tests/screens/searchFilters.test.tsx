@@ -150,6 +150,16 @@ it('offers to clear filters that leave no match', async () => {
   expectSessions(['wing']);
 });
 
+it('keeps the sort order when the filters are cleared', async () => {
+  await renderSearch('paid');
+  await chooseOption('Sort: Newest', 'Oldest');
+  await chooseOption('Project', 'Side table');
+
+  await pressButton('Clear filters');
+
+  expect(screen.getByRole('button', { name: 'Sort: Oldest' })).toBeOnTheScreen();
+});
+
 it('drops the filter of a deleted project', async () => {
   await renderSearch('paid');
   await chooseOption('Project', 'Spitfire');

@@ -47,6 +47,14 @@ describe('Session edit after a kill', () => {
     expect(screen.getByText('Back where you left off')).toBeOnTheScreen();
   });
 
+  it('does not reopen if the edit was reverted', async () => {
+    await fillField('Notes', 'Primed');
+
+    await restartApp(device);
+
+    expect(getHeading('Projects')).toBeOnTheScreen();
+  });
+
   it('leads back to Resume', async () => {
     await restartApp(device);
 

@@ -15,7 +15,9 @@ export function LivePhotoGrid({ sessionId, projectId }: { sessionId: string; pro
   const { pickFromLibrary } = usePhotoSource();
   const openViewer = useProjectPhotoViewer();
   const photos = useJournalValue((journal) => journal.getPhotos(sessionId));
-  const pendingPhotos = useStore(photoImportStore.state, (state) => state.imports).filter(
+  const { imports, pickerTarget } = useStore(photoImportStore.state);
+  const isPicking = pickerTarget?.sessionId === sessionId;
+  const pendingPhotos = imports.filter(
     (photoImport) => photoImport.sessionId === sessionId && !photos.some(({ id }) => id === photoImport.id),
   );
   const libraryTile = (
@@ -25,7 +27,8 @@ export function LivePhotoGrid({ sessionId, projectId }: { sessionId: string; pro
       onPress={() => photoImportStore.importPhotos(sessionId, pickFromLibrary)}
     />
   );
-  if (photos.length === 0 && pendingPhotos.length === 0) return <View className="h-24">{libraryTile}</View>;
+  if (photos.length === 0 && pendingPhotos.length === 0 && !isPicking)
+    return <View className="h-24">{libraryTile}</View>;
 
   return (
     <PhotoTileGrid>
@@ -39,10 +42,13 @@ export function LivePhotoGrid({ sessionId, projectId }: { sessionId: string; pro
         />
       ))}
       {pendingPhotos.map((photo) => (
-        <LiveItem key={photo.id} className="flex-1">
-          <PendingPhotoTile photo={photo} />
-        </LiveItem>
+        <PendingPhotoTile key={photo.id} photo={photo} />
       ))}
+      {isPicking && (
+        <LiveItem className="flex-1">
+          <PendingPhotoTile />
+        </LiveItem>
+      )}
       {libraryTile}
     </PhotoTileGrid>
   );

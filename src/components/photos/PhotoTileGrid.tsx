@@ -23,17 +23,19 @@ export function PhotoTileGrid({ children }: { children: ReactNode }) {
   );
 }
 
-/** Shows a picked image at once, while it is being downscaled. */
-export function PendingPhotoTile({ photo }: { photo: PendingPhoto }) {
+/** Shows a picked image at once, while it is being downscaled. Without `photo`, the picker is still loading it. */
+export function PendingPhotoTile({ photo }: { photo?: PendingPhoto }) {
   return (
     <View className="flex-1 items-center justify-center overflow-hidden rounded-photo bg-border">
-      <Image
-        source={{ uri: photo.sourceUri }}
-        accessibilityLabel="New photo"
-        cachePolicy="none"
-        enforceEarlyResizing
-        style={StyleSheet.absoluteFill}
-      />
+      {photo && (
+        <Image
+          source={{ uri: photo.sourceUri }}
+          accessibilityLabel="New photo"
+          cachePolicy="none"
+          enforceEarlyResizing
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View className="rounded-full bg-scrim p-2">
         <Spinner label="Adding photo" color="on-primary" />
       </View>

@@ -25,6 +25,7 @@ export function PhotosSection({ form, isReadOnly, viewerTitle, maxCount, onAdd }
   const { takePhoto, pickFromLibrary } = usePhotoSource();
   const photos = useStore(form.state, ({ values }) => values.photos);
   const pendingPhotos = useStore(photoImportStore.state, useShallow(form.photos.selectPendingPhotos));
+  const isPicking = useStore(photoImportStore.state, form.photos.isPicking);
   const photoCount = photos.length + pendingPhotos.length;
   const hasLimit = maxCount !== undefined;
   if (isReadOnly && photoCount === 0) return null;
@@ -60,6 +61,7 @@ export function PhotosSection({ form, isReadOnly, viewerTitle, maxCount, onAdd }
         {pendingPhotos.map((photo) => (
           <PendingPhotoTile key={photo.id} photo={photo} />
         ))}
+        {isPicking && <PendingPhotoTile />}
         {(hasLimit || photoCount === 0) && sources.map((source) => <AddPhotoTile key={source.label} {...source} />)}
       </PhotoTileGrid>
     </Section>

@@ -1,4 +1,4 @@
-import type { FlashListRef, ScrollToIndexParams } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -25,7 +25,7 @@ export function TimelineList({ projectId, timeline }: { projectId: string; timel
   const recordingSessionId = useRecordingSessionId(projectId);
   // Kept here because cards are recycled.
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
-  const [scrollTarget, setScrollTarget] = useState<ScrollToIndexParams | null>(null);
+  const [scrollTarget, setScrollTarget] = useState<{ index: number; animated: boolean } | null>(null);
 
   const toggleExpanded = useCallback((sessionId: string) => {
     setExpandedIds((ids) => (ids.includes(sessionId) ? ids.filter((id) => id !== sessionId) : [...ids, sessionId]));
@@ -33,11 +33,12 @@ export function TimelineList({ projectId, timeline }: { projectId: string; timel
 
   function scrollToSession(sessionId: string) {
     const index = timeline.items.findIndex((item) => item.key === sessionId);
-    setScrollTarget({ index, viewOffset: -MONTH_HEADING_HEIGHT, animated: !isMotionReduced });
+    setScrollTarget({ index, animated: !isMotionReduced });
   }
 
   useEffect(() => {
-    if (scrollTarget !== null) void listRef.current?.scrollToIndex(scrollTarget);
+    if (scrollTarget !== null)
+      void listRef.current?.scrollToIndex({ ...scrollTarget, viewOffset: -MONTH_HEADING_HEIGHT });
   }, [scrollTarget]);
 
   function renderItem({ item }: { item: TimelineItem }) {
