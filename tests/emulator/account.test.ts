@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { adminAuth, listDocumentIds } from './admin';
-import { launchEmulatorDevice, waitForPhase } from './emulatorDevices';
+import { launchEmulatorDevice, launchEmulatorPair, waitForPhase, waitUntil } from './emulatorDevices';
+import { purgeDeletedData } from '../../functions/src';
 import { buildPhotos, buildProject, buildSession } from '../support/builders';
 
 const project = buildProject();
@@ -15,6 +16,17 @@ it('deletes several pages of documents and the user, and keeps the local journal
   for (const name of Object.keys(records)) expect(await listDocumentIds(device.uid, name)).toEqual([]);
   await expect(adminAuth.getUser(device.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   expect(device.getJournal().getPhotos(session.id)).toHaveLength(210);
+});
+
+it('purges what a second device uploads after the account was deleted', async () => {
+  const [deviceA, deviceB] = await launchEmulatorPair();
+  await deviceA.stores.syncStore.deleteAccount();
+  deviceB.saveEdits({ projects: [project] });
+  await waitUntil(async () => expect(await listDocumentIds(deviceB.uid, 'projects')).toEqual([project.id]));
+
+  await purgeDeletedData.run({});
+
+  expect(await listDocumentIds(deviceB.uid, 'projects')).toEqual([]);
 });
 
 it('deletes nothing if the user confirms with another account', async () => {

@@ -1,16 +1,17 @@
+import { getAuth } from 'firebase-admin/auth';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { adminFirestore, listDocumentIds } from './admin';
+import { adminAuth, adminFirestore, listDocumentIds } from './admin';
 import { fieldOverrides } from '../../firestore.indexes.json';
-import { purgeExpiredTombstones } from '../../functions/src';
+import { purgeDeletedData } from '../../functions/src';
 import { COLLECTION_NAMES } from '../../src/domain/records';
 import { DAY_MS } from '../../src/domain/time';
 
 let uid;
 
-beforeEach(() => {
-  uid = randomUUID();
+beforeEach(async () => {
+  uid = (await adminAuth.createUser({})).uid;
 });
 
 const buildLiveDocument = (ageDays) => ({
@@ -25,7 +26,7 @@ async function runPurge(documentsByPath) {
   for (const [path, fields] of Object.entries(documentsByPath))
     batch.set(adminFirestore.doc(`users/${uid}/${path}`), fields);
   await batch.commit();
-  await purgeExpiredTombstones.run({});
+  await purgeDeletedData.run({});
 }
 
 it.each(COLLECTION_NAMES)('removes day-31 tombstones from %s, and keeps day-29 ones and live records', async (name) => {
@@ -77,6 +78,40 @@ it('continues past a full page of tombstones that it must keep', async () => {
   const remainingIds = await listDocumentIds(uid, 'photos');
   expect(remainingIds).toHaveLength(110);
   expect(remainingIds).not.toContain('expired');
+});
+
+it.each(COLLECTION_NAMES)('removes the live records in %s of a user that no longer exists', async (name) => {
+  await adminAuth.deleteUser(uid);
+
+  await runPurge({ [`${name}/live`]: buildLiveDocument(0) });
+
+  expect(await listDocumentIds(uid, name)).toEqual([]);
+});
+
+it('continues past the first 100 users', async () => {
+  const deletedUids = Array.from({ length: 101 }, () => randomUUID()).sort();
+  for (const deletedUid of deletedUids) await adminFirestore.doc(`users/${deletedUid}/issues/live`).set({});
+
+  await purgeDeletedData.run({});
+
+  expect(await listDocumentIds(deletedUids.at(-1), 'issues')).toEqual([]);
+});
+
+it('keeps the records of a disabled user', async () => {
+  await adminAuth.updateUser(uid, { disabled: true });
+
+  await runPurge({ 'issues/live': buildLiveDocument(0) });
+
+  expect(await listDocumentIds(uid, 'issues')).toEqual(['live']);
+});
+
+it('removes only the expired tombstones if the user lookup fails', async () => {
+  jest.spyOn(getAuth(), 'getUsers').mockRejectedValueOnce(new Error('Auth is unavailable'));
+
+  const purge = runPurge({ 'issues/day-31': buildTombstone(31), 'issues/live': buildLiveDocument(0) });
+
+  await expect(purge).rejects.toThrow('Auth is unavailable');
+  expect(await listDocumentIds(uid, 'issues')).toEqual(['live']);
 });
 
 // The emulator does not enforce indexes.
