@@ -1,10 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, GoogleAuthProvider, initializeAuth, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 
 import { promptForLogin, type SyncControls } from './syncControls';
 import { emulators } from '../../firebase.json';
-import { createFirebaseBackend } from '../../src/platform/sync/firebaseBackend';
+import { createFirebaseBackend, createFirestore } from '../../src/platform/sync/firebaseBackend';
 import type { SyncBackend } from '../../src/services/SyncBackend';
 
 export const EMULATOR_PROJECT_ID = 'demo-benchnote';
@@ -24,7 +24,7 @@ export function createEmulatorBackend(
 ): SyncBackend {
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' }, appName);
   const auth = initializeAuth(app, { persistence });
-  const firestore = getFirestore(app);
+  const firestore = createFirestore(app);
   connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, firestorePort);
 

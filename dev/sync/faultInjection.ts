@@ -35,6 +35,7 @@ function injectJournalFaults(remote: RemoteJournal, controls: SyncControls): Rem
   return {
     connect: () => simulateRead().then(remote.connect),
     readFirstPage: (name, cursor) => readPage(name, () => remote.readFirstPage(name, cursor)),
+    readNewestSyncedAt: (name) => simulateRead().then(() => remote.readNewestSyncedAt(name)),
     watchCollection(name, cursor, observer) {
       const runSerially = createSerialQueue();
       const stopFunctions = [

@@ -9,13 +9,15 @@ interface StoredDocument extends RemoteDocument {
 
 /** One account's documents. Like the Firestore rules, it refuses a version that is not newer than the stored one. */
 function createMemoryJournal(pageSize: number) {
-  /** By id, in `syncedAt` order. */
+  /** By id, in commit order. */
   const documents = new Map<string, StoredDocument>();
   const listeners = new Set<(document: StoredDocument) => void>();
   let lastSyncedAt = 0;
 
   const findDocuments = (name: CollectionName, cursor: number) =>
-    [...documents.values()].filter((document) => document.name === name && document.syncedAt > cursor);
+    [...documents.values()]
+      .filter((document) => document.name === name && document.syncedAt > cursor)
+      .sort((left, right) => left.syncedAt - right.syncedAt);
 
   async function readFirstPage(name: CollectionName, cursor: number): Promise<DocumentPage> {
     const page = findDocuments(name, cursor).slice(0, pageSize);
@@ -26,6 +28,7 @@ function createMemoryJournal(pageSize: number) {
   const remote: RemoteJournal = {
     connect: async () => undefined,
     readFirstPage,
+    readNewestSyncedAt: async (name) => findDocuments(name, 0).at(-1)?.syncedAt ?? 0,
     watchCollection(name, cursor, observer) {
       const handleDocument = (document: StoredDocument) => document.name === name && observer.onDocuments([document]);
       listeners.add(handleDocument);

@@ -29,6 +29,8 @@ export interface RemoteJournal {
   connect(): Promise<void>;
   /** Reads the documents whose `syncedAt` exceeds `cursor`, in `syncedAt` order. */
   readFirstPage(name: CollectionName, cursor: number): Promise<DocumentPage>;
+  /** Returns the highest `syncedAt` in the collection, or 0 if it is empty. */
+  readNewestSyncedAt(name: CollectionName): Promise<number>;
   /** Observes the documents whose `syncedAt` exceeds `cursor`. Removals are not reported. */
   watchCollection(name: CollectionName, cursor: number, observer: CollectionObserver): Unsubscribe;
   /** Resolves once every observer has received the writes that were committed before this call. */

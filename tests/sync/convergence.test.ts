@@ -92,7 +92,7 @@ async function runScenario({ clockOffsetsMs, steps }) {
   }
 
   for (const device of devices) ACTIONS.reconnect({ device });
-  await advanceTime(15_000);
+  await advanceTime(MINUTE_MS);
   return { devices, expectedIds: storedIds.filter((id) => !deletedIds.includes(id)) };
 }
 

@@ -127,11 +127,11 @@ it('closes its listeners during a large push, and catches up afterward', async (
   expect(deviceA.getPhase()).toBe('upToDate');
 });
 
-it('replaces its listeners once they hold more than 5,000 documents', async () => {
+it.each([51, 5001])('replaces its listeners once they hold %i documents', async (documentCount) => {
   const device = await launchSignedInDevice(createMemoryServer());
   const remote = getRemoteJournal(device);
   const watchCollection = jest.spyOn(remote, 'watchCollection');
-  for (const photo of buildPhotos(session, 5001)) await remote.writeRecord('photos', getSharedRecord(photo));
+  for (const photo of buildPhotos(session, documentCount)) await remote.writeRecord('photos', getSharedRecord(photo));
   await advanceTime(MINUTE_MS);
 
   expect(watchCollection).toHaveBeenCalledTimes(6);

@@ -7,6 +7,11 @@ import type { RemoteDocument } from '../../services/RemoteJournal';
 /** `syncedAt` is assigned before a write commits, so a document can appear after one with a higher `syncedAt`. */
 export const CURSOR_OVERLAP_MS = 5 * SECOND_MS;
 
+const getNewestSyncedAt = (documents: readonly RemoteDocument[]) =>
+  documents.reduce((max, { syncedAt }) => Math.max(max, syncedAt), 0);
+
+export type CursorTracker = ReturnType<typeof createCursorTracker>;
+
 /**
  * Advances the cursors during one connection. A cursor trails the newest document by `CURSOR_OVERLAP_MS`. Once the
  * listeners have stayed connected for that long, the overlap is removed, so the next launch does not read it again.
@@ -31,13 +36,17 @@ export function createCursorTracker({ remote, checkpoint }: SyncContext, inbound
 
   /** Call once `documents` are stored. */
   function advanceCursor(name: CollectionName, documents: readonly RemoteDocument[]): void {
-    if (signal.aborted) return;
-    newestSyncedAt[name] = documents.reduce((max, { syncedAt }) => Math.max(max, syncedAt), newestSyncedAt[name] ?? 0);
-    raiseCursor(name, newestSyncedAt[name] - CURSOR_OVERLAP_MS);
+    raiseCursor(name, getNewestSyncedAt(documents) - CURSOR_OVERLAP_MS);
+  }
+
+  /** Call once a listener's `documents` are stored. Only a listener receives the late writes within the overlap. */
+  function scheduleOverlapRemoval(name: CollectionName, documents: readonly RemoteDocument[]): void {
+    if (documents.length === 0) return;
+    newestSyncedAt[name] = Math.max(newestSyncedAt[name] ?? 0, getNewestSyncedAt(documents));
     clearTimeout(timeoutId);
     // A failure only leaves the overlap in place.
     timeoutId = setTimeout(() => Promise.allSettled([removeOverlap()]), CURSOR_OVERLAP_MS);
   }
 
-  return { getCursor, advanceCursor };
+  return { getCursor, raiseCursor, advanceCursor, scheduleOverlapRemoval };
 }

@@ -1,14 +1,15 @@
+import { readBacklogs } from './backlogReader';
 import { createCursorTracker } from './cursorTracker';
 import { flagMissingRecords } from './flagMissingRecords';
 import type { InboundQueue } from './inboundQueue';
 import { EMPTY_CHECKPOINT, TOMBSTONE_RETENTION_MS, type SyncContext } from './syncContext';
 import { COLLECTION_NAMES, type CollectionName } from '../../domain/records';
-import type { DocumentPage, RemoteDocument } from '../../services/RemoteJournal';
+import type { RemoteDocument } from '../../services/RemoteJournal';
 
 interface PullOptions {
   /** Ends the pull and its listeners. */
   signal: AbortSignal;
-  onDocumentsMerged(documentCount: number): void;
+  onDocumentsPulled(documentCount: number): void;
   onListenerError(error: unknown): void;
 }
 
@@ -31,31 +32,31 @@ export function createPuller(context: SyncContext, inbound: InboundQueue) {
   }
 
   /** Resolves once every collection is current. The listeners stay open until `signal` aborts. */
-  async function startPull({ signal, onDocumentsMerged, onListenerError }: PullOptions): Promise<void> {
-    const { getCursor, advanceCursor } = createCursorTracker(context, inbound, signal);
+  async function startPull({ signal, onDocumentsPulled, onListenerError }: PullOptions): Promise<void> {
+    const cursors = createCursorTracker(context, inbound, signal);
 
-    async function storeDocuments(name: CollectionName, documents: RemoteDocument[]): Promise<void> {
-      if (signal.aborted || documents.length === 0) return;
+    async function storeDocuments(name: CollectionName, documents: RemoteDocument[]): Promise<boolean> {
+      if (signal.aborted || documents.length === 0) return !signal.aborted;
       for (const { id } of documents) serverIds?.add(id);
-      if (await inbound.mergeDocuments(name, documents)) advanceCursor(name, documents);
-      onDocumentsMerged(documents.length);
+      if (!(await inbound.mergeDocuments(name, documents)) || signal.aborted) return false;
+      cursors.advanceCursor(name, documents);
+      return true;
     }
 
-    /** Pages keep a large backlog from arriving as one snapshot, which the SDK would process in one task. */
-    async function readBacklog(name: CollectionName): Promise<void> {
-      let readPage: DocumentPage['readNextPage'] = () => remote.readFirstPage(name, getCursor(name));
-      while (readPage !== null && !signal.aborted) {
-        const page: DocumentPage = await readPage();
-        await storeDocuments(name, page.documents);
-        readPage = page.readNextPage;
-      }
+    function reportProgress(documentCount: number): void {
+      if (documentCount > 0 && !signal.aborted) onDocumentsPulled(documentCount);
+    }
+
+    async function storeSnapshot(name: CollectionName, documents: RemoteDocument[]): Promise<void> {
+      if (await storeDocuments(name, documents)) cursors.scheduleOverlapRemoval(name, documents);
+      reportProgress(documents.length);
     }
 
     /** Resolves once the listener's first snapshot is stored. */
     function startListener(name: CollectionName): Promise<void> {
       return new Promise((resolve) => {
-        const unsubscribe = remote.watchCollection(name, getCursor(name), {
-          onDocuments: (documents) => void storeDocuments(name, documents).then(resolve, onListenerError),
+        const unsubscribe = remote.watchCollection(name, cursors.getCursor(name), {
+          onDocuments: (documents) => void storeSnapshot(name, documents).then(resolve, onListenerError),
           onError: onListenerError,
         });
         signal.addEventListener('abort', unsubscribe);
@@ -65,7 +66,7 @@ export function createPuller(context: SyncContext, inbound: InboundQueue) {
     await remote.connect();
     if (signal.aborted) return;
     if (isFullPullDue()) resetPull();
-    await Promise.all(COLLECTION_NAMES.map(readBacklog));
+    await readBacklogs({ remote, cursors, signal, storeDocuments, reportProgress });
     if (signal.aborted) return;
     await Promise.all(COLLECTION_NAMES.map(startListener));
     if (signal.aborted || serverIds === null) return;

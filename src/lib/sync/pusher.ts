@@ -8,7 +8,8 @@ import { getSyncErrorCode } from '../../services/SyncError';
 import { forEachInChunks } from '../tasks/chunking';
 
 const MAX_IN_FLIGHT_COUNT = 100;
-const STARTED_WRITES_PER_TASK = 4;
+/** The SDK takes about 4 ms a write on an interpreter, and handles the acknowledgements that arrive together in one task. */
+const STARTED_WRITES_PER_TASK = 1;
 
 interface PushOptions {
   inbound: InboundQueue;

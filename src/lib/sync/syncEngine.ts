@@ -11,9 +11,12 @@ import { getSyncErrorCode, SyncError } from '../../services/SyncError';
 const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 const MIN_PULL_TIMEOUT_MS = 20 * SECOND_MS;
-/** The SDK keeps every document that a listener has received, this device's own writes included. These bound that. */
-const MAX_PUSH_COUNT_WITH_LISTENERS = 500;
-const MAX_LISTENED_DOCUMENT_COUNT = 5000;
+/**
+ * The SDK keeps every document that a listener has received, this device's own writes included, and visits all of them
+ * for each snapshot. These bound that.
+ */
+const MAX_PUSH_COUNT_WITH_LISTENERS = 50;
+const MAX_LISTENED_DOCUMENT_COUNT = 50;
 
 export type SyncEngine = ReturnType<typeof startSyncEngine>;
 
@@ -66,7 +69,7 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
     else recordProgress();
   }
 
-  function handleDocumentsMerged(documentCount: number): void {
+  function handleDocumentsPulled(documentCount: number): void {
     pulledCount += documentCount;
     if (!isOnline() && !pullController.signal.aborted) restartPullTimeout();
     if (isListening()) listenedCount += documentCount;
@@ -111,7 +114,7 @@ export function startSyncEngine(context: SyncContext, onStatusChange: (status: E
     listenedCount = 0;
     restartPullTimeout();
 
-    const pull = puller.startPull({ signal, onDocumentsMerged: handleDocumentsMerged, onListenerError: handleError });
+    const pull = puller.startPull({ signal, onDocumentsPulled: handleDocumentsPulled, onListenerError: handleError });
     await Promise.all([pull, outboundLoad]).catch(handleError);
     if (signal.aborted) return;
 

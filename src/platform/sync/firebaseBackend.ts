@@ -1,3 +1,4 @@
+import type { FirebaseApp } from 'firebase/app';
 import {
   deleteUser,
   onAuthStateChanged,
@@ -8,7 +9,7 @@ import {
   type AuthCredential,
   type User,
 } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache, type Firestore } from 'firebase/firestore';
 
 import { wrapRequest } from './firebaseErrors';
 import { createFirestoreJournal } from './firestoreJournal';
@@ -23,6 +24,15 @@ export interface Authorization {
 }
 
 const getAccount = ({ uid, email }: User): Account => ({ uid, email });
+
+/**
+ * The client releases a document once no query holds it. By default it would keep 40 MB of documents, and sort the
+ * cached part of a collection for every query.
+ */
+export function createFirestore(app: FirebaseApp): Firestore {
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
+  return initializeFirestore(app, { localCache });
+}
 
 /** `requestAuthorization` must reject with the code `cancelled` if the user closes the prompt. */
 export function createFirebaseBackend(

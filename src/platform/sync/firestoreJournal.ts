@@ -6,6 +6,7 @@ import {
   getDocFromServer,
   getDocsFromServer,
   limit,
+  limitToLast,
   onSnapshot,
   orderBy,
   query,
@@ -27,7 +28,10 @@ import type { CollectionObserver, DocumentPage, RemoteDocument, RemoteJournal } 
 import { SyncError } from '../../services/SyncError';
 import type { Unsubscribe } from '../../services/System';
 
-const PAGE_SIZE = 200;
+/** The SDK processes a query result in one task, which takes about 2 ms a document on an interpreter. */
+const PAGE_SIZE = 10;
+/** Larger, because the user waits for the deletion, and the sign-in that authorizes it expires within minutes. */
+const DELETION_PAGE_SIZE = 50;
 /** Snapshots also come from the cache for a moment while online, when the SDK verifies a purged document. */
 const OFFLINE_DELAY_MS = 2000;
 /** Not a UUID, so no document has this id. */
@@ -101,6 +105,10 @@ export function createFirestoreJournal(firestore: Firestore, uid: string): Remot
       await waitForPendingWrites(firestore);
     }),
     readFirstPage: (name, cursor) => readPage(createChangesQuery(name, cursor)),
+    readNewestSyncedAt: wrapRequest(async (name) => {
+      const { docs } = await getDocsFromServer(query(createChangesQuery(name, 0), limitToLast(1)));
+      return getConfirmedDocuments(docs)[0]?.syncedAt ?? 0;
+    }),
     watchCollection: (name, cursor, observer) => watchQuery(createChangesQuery(name, cursor), observer),
     waitForObservers: wrapRequest(probeServer),
     readDocument: wrapRequest(async (name, id) => {
@@ -111,7 +119,7 @@ export function createFirestoreJournal(firestore: Firestore, uid: string): Remot
       setDoc(doc(getCollection(name), record.id), { ...record, syncedAt: serverTimestamp() }, { merge: true }),
     ),
     deletePage: wrapRequest(async (name) => {
-      const { docs } = await getDocsFromServer(query(getCollection(name), limit(PAGE_SIZE)));
+      const { docs } = await getDocsFromServer(query(getCollection(name), limit(DELETION_PAGE_SIZE)));
       const batch = writeBatch(firestore);
       for (const snapshot of docs) batch.delete(snapshot.ref);
       await batch.commit();
