@@ -2,17 +2,19 @@ import { createStore } from 'zustand/vanilla';
 
 import type { StorageStore } from './storageStore';
 import { createJournalIndex, type Journal } from '../domain/journal';
-import { getChangedFields, mapRecords, type JournalRecord, type RecordSet } from '../domain/records';
+import { getChangedFields, mapRecords, type JournalRecord, type RecordSet, type Session } from '../domain/records';
 import { putShardRecords } from '../lib/storage/shards';
 
 /** Reverts the action that returned it. */
 export type Undo = () => void;
 
-interface JournalState {
+export interface JournalState {
   /** A live view of the records. Its identity changes with every change, so it can be a memoization key. */
   journal: Journal;
   /** The records that the latest change wrote. */
   lastChanges: RecordSet;
+  /** The previous versions of the sessions in `lastChanges`. A new session has none. */
+  replacedSessions: readonly Session[];
 }
 
 export type JournalStore = ReturnType<typeof createJournalStore>;
@@ -23,13 +25,14 @@ export function createJournalStore(
   getCurrentTime: () => number,
 ) {
   const { journal, putRecords } = createJournalIndex([...shards.values()]);
-  const state = createStore<JournalState>(() => ({ journal, lastChanges: {} }));
+  const state = createStore<JournalState>(() => ({ journal, lastChanges: {}, replacedSessions: [] }));
 
   /** The only write path: stores `changes` exactly as given. Await `storage.flushWrites()` for durability. */
   function applyChanges(changes: RecordSet): void {
+    const replacedSessions = changes.sessions?.flatMap(({ id }) => journal.getRecord('sessions', id) ?? []) ?? [];
     putRecords(changes);
     for (const key of putShardRecords(shards, changes)) storage.enqueueWrite(key, shards.get(key));
-    state.setState({ journal: { ...journal }, lastChanges: changes });
+    state.setState({ journal: { ...journal }, lastChanges: changes, replacedSessions });
   }
 
   /**

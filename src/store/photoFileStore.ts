@@ -4,6 +4,8 @@ import type { JournalStore } from './journalStore';
 import type { StorageStore } from './storageStore';
 import { SECOND_MS } from '../domain/time';
 import { createPhotoFiles } from '../lib/photos/photoFiles';
+import { createSerialQueue } from '../lib/tasks/serialQueue';
+import { startTimeSlice } from '../lib/tasks/timeSlice';
 import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/System';
 
@@ -29,21 +31,30 @@ export function createPhotoFileStore(services: Services, storage: StorageStore, 
 
   async function removeDueFiles(): Promise<void> {
     const nowMs = services.getCurrentTime();
-    const getEntries = () => Object.entries(removals.getState().dueAtByPhotoId);
-    const dueIds = getEntries().flatMap(([photoId, dueAt]) => (dueAt <= nowMs ? [photoId] : []));
+    const getDueTimes = () => removals.getState().dueAtByPhotoId;
+    const isDue = (photoId: string) => (getDueTimes()[photoId] ?? Infinity) <= nowMs;
+    // Checked first because it is cheap: a removal can wait 30 days, and this runs every few seconds.
+    if (!Object.values(getDueTimes()).some((dueAt) => dueAt <= nowMs)) return;
+    const dueIds = Object.keys(getDueTimes()).filter(isDue);
     // A file is removed only once its tombstone is stored.
-    if (dueIds.length === 0 || !(await storage.flushWrites())) return;
+    if (!(await storage.flushWrites())) return;
 
+    // A phone removes a file with synchronous calls.
+    const { yieldIfExpired } = startTimeSlice();
     for (const photoId of dueIds) {
-      if (journal.getJournal().getRecord('photos', photoId)?.deletedAt) await photoFiles.removePhotos([photoId]);
+      const isDeleted = Boolean(journal.getJournal().getRecord('photos', photoId)?.deletedAt);
+      if (isDeleted && isDue(photoId)) await photoFiles.removePhotos([photoId]);
+      await yieldIfExpired();
     }
-    removals.setState({ dueAtByPhotoId: Object.fromEntries(getEntries().filter(([, dueAt]) => dueAt > nowMs)) });
+    const remainingEntries = Object.entries(getDueTimes()).filter(([, dueAt]) => dueAt > nowMs);
+    removals.setState({ dueAtByPhotoId: Object.fromEntries(remainingEntries) });
   }
 
   /** A failed cleanup loses nothing and is repeated at the next interval or launch, so it is not reported. */
   function startCleanup(): Unsubscribe {
-    void Promise.allSettled([photoFiles.clearStagedPhotos(), removeDueFiles()]);
-    const intervalId = setInterval(() => Promise.allSettled([removeDueFiles()]), CLEANUP_INTERVAL_MS);
+    const runSerially = createSerialQueue();
+    void Promise.allSettled([photoFiles.clearStagedPhotos(), runSerially(removeDueFiles)]);
+    const intervalId = setInterval(() => Promise.allSettled([runSerially(removeDueFiles)]), CLEANUP_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }
 

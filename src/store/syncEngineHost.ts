@@ -33,8 +33,10 @@ export function createSyncEngineHost(stores: CoreStores, recordingStore: Recordi
 
   /** Runs without an engine too, since an edit made while signed out can conflict after the next sign-in. */
   function startVersionTracking(): Unsubscribe {
-    for (const session of local.getJournal().getRecords('sessions')) sessionVersions.trackSession(session);
-    return local.onChange(({ sessions }) => sessions?.forEach(sessionVersions.trackSession));
+    return journalStore.state.subscribe(({ replacedSessions, lastChanges }) => {
+      replacedSessions.forEach(sessionVersions.trackSession);
+      lastChanges.sessions?.forEach(sessionVersions.trackSession);
+    });
   }
 
   function startEngine(

@@ -70,6 +70,30 @@ it('does not publish a change that leaves the snapshot equal', async () => {
   expect(await getPublishedSnapshots(stores)).toHaveLength(1);
 });
 
+it('does not build a snapshot for an autosave', async () => {
+  const stores = await createPublishingStores();
+  const draft = buildSession(spitfire, { state: 'draft' });
+  stores.journalStore.saveEdits({ sessions: [draft] });
+  await flushPromises();
+
+  stores.journalStore.saveEdits({ sessions: [{ ...draft, durationSec: 10 }] });
+  const getProjects = jest.spyOn(stores.journalStore.getJournal(), 'getProjects');
+  await flushPromises();
+
+  expect(getProjects).not.toHaveBeenCalled();
+});
+
+it('publishes the project to which a session is moved', async () => {
+  const stores = await createPublishingStores();
+  const session = buildSession(spitfire);
+  stores.journalStore.saveEdits({ sessions: [session] });
+  await flushPromises();
+
+  stores.journalStore.saveEdits({ sessions: [{ ...session, projectId: tote.id }] });
+
+  expect(await getPublishedProject(stores)).toMatchObject({ title: 'Tote' });
+});
+
 it('does not publish an equal snapshot on the next launch', async () => {
   const { services } = await createPublishingStores();
   const relaunchedStores = await loadAppStores(services);

@@ -36,7 +36,7 @@ export function createSessionVersions(storedVersions: StoreApi<StoredSessionVers
     storedVersions.setState({ entries: entries.slice(-MAX_ENTRY_COUNT) });
   }
 
-  /** Call with every stored session at launch, and with every session written afterward. */
+  /** For every session that is written, call with the version that it replaces, and then with the new version. */
   function trackSession(session: Session): void {
     const { id } = session;
     if (session.uploadState === 'synced') {
