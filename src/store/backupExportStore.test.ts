@@ -14,6 +14,8 @@ import {
   listCacheFiles,
   onProgressLabel,
   openExport,
+  readUserData,
+  restoreBackup,
 } from '../../tests/support/backupStores';
 import { TEST_NOW } from '../../tests/support/builders';
 import { createTestStores } from '../../tests/support/testDevice';
@@ -97,6 +99,42 @@ it('exports only the selected projects of a journal above 4 GB', async () => {
   await exportStore.exportBackup();
 
   expect(await readJsonEntry(getSharedBytes(stores.services), 'data.json')).toEqual(getSharedRecords(records));
+});
+
+describe('a single project above 4 GB', () => {
+  let stores;
+  let exportStore;
+  beforeEach(async () => {
+    stores = await createTestStores(records);
+    stores.services.documentFiles.getByteCount = () => 1.5e9;
+    exportStore = await openExport(stores);
+  });
+
+  async function exportPart(partNumber) {
+    exportStore.toggleProject(records.projects[0].id, partNumber);
+    await exportStore.exportBackup();
+    exportStore.startNextPart();
+    return getSharedBytes(stores.services);
+  }
+
+  it('is offered in parts that each fit one file', () => {
+    expect(exportStore.state.getState().choices.map(({ size }) => size.photoFileCount)).toEqual([2, 1]);
+  });
+
+  it('still counts the photos of the other part as not exported', async () => {
+    await exportPart(1);
+
+    expect(stores.backupStore.countUnexportedPhotos()).toBe(1);
+  });
+
+  it('is complete after its parts are restored in reverse order', async () => {
+    const targetStores = await createTestStores();
+
+    for (const partNumber of [2, 1]) await restoreBackup(targetStores, await exportPart(partNumber));
+
+    expect(await readJsonEntry(await exportBackup(targetStores), 'data.json')).toEqual(getSharedRecords(records));
+    expect(readUserData(targetStores.services).files).toEqual(readUserData(stores.services).files);
+  });
 });
 
 it('writes nothing if the free space is too small, and says how much is missing', async () => {

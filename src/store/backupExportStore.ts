@@ -1,28 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AppStores } from './appStores';
-import { getProjectsByRecentUse } from '../domain/projects';
-import type { Photo, Project } from '../domain/records';
+import type { Photo } from '../domain/records';
 import { getDeviceLocalTime } from '../domain/time';
 import { getBackupErrorMessage } from '../lib/backup/backupErrors';
 import {
   getExportContents,
   isWithinExportLimits,
   measurePhotoFiles,
-  sumExportSizes,
   type ExportContents,
   type ExportSize,
   type PhotoByteCounts,
 } from '../lib/backup/exportContents';
 import { assertFreeSpace, getMissingByteCount } from '../lib/backup/freeSpace';
+import { getPartRecords, getProjectParts, sumPartSizes, type ProjectPart } from '../lib/backup/projectParts';
 import type { TaskContext, Progress } from '../lib/tasks/taskContext';
 import { createTaskRunner } from '../lib/tasks/taskRunner';
+import { startTimeSlice } from '../lib/tasks/timeSlice';
 
-export interface ProjectChoice {
-  project: Project;
-  size: ExportSize;
+export interface ProjectChoice extends ProjectPart {
   isSelected: boolean;
-  /** True once the project is in a part exported during this visit to the screen. */
+  /** True once it is in a file exported during this visit to the screen. */
   isExported: boolean;
 }
 
@@ -80,20 +78,20 @@ export function createBackupExportStore({ services, journalStore, backupStore, t
 
   async function measureProjects({ signal }: TaskContext): Promise<void> {
     photoByteCounts = await measurePhotoFiles(documentFiles, getJournal(), signal, photoByteCounts);
-    const sizes = getProjectsByRecentUse(getJournal()).map((project) => ({
-      project,
-      size: getExportContents(getJournal(), [project], photoByteCounts).size,
-    }));
-    const needsParts = !isWithinExportLimits(sumExportSizes(sizes.map(({ size }) => size)));
-    const choices = sizes.map((fields) => ({ ...fields, isSelected: !needsParts, isExported: false }));
+    const parts = await getProjectParts(getJournal(), photoByteCounts);
+    const needsParts = !isWithinExportLimits(sumPartSizes(parts));
+    const choices = parts.map((part) => ({ ...part, isSelected: !needsParts, isExported: false }));
     state.setState({ step: { name: 'selecting' }, choices, needsParts });
   }
 
   async function getSelectedContents(signal: AbortSignal): Promise<ExportContents> {
     photoByteCounts = await measurePhotoFiles(documentFiles, getJournal(), signal, photoByteCounts);
-    const selectedChoices = state.getState().choices.filter((choice) => choice.isSelected);
-    const projects = selectedChoices.flatMap(({ project }) => getJournal().getProject(project.id) ?? []);
-    return getExportContents(getJournal(), projects, photoByteCounts);
+    const { yieldIfExpired } = startTimeSlice();
+    const getChoices = (isSelected: boolean) =>
+      state.getState().choices.filter((choice) => choice.isSelected === isSelected);
+    const records = getPartRecords(getJournal(), getChoices(true), getChoices(false));
+    await yieldIfExpired();
+    return getExportContents(records, photoByteCounts);
   }
 
   async function writeFile(contents: ExportContents, task: TaskContext): Promise<ExportedFile> {
@@ -142,6 +140,12 @@ export function createBackupExportStore({ services, journalStore, backupStore, t
     await shareFile(file);
   }
 
+  function toggleProject(projectId: string, partNumber = 1): void {
+    updateChoices((choice) =>
+      choice.project.id === projectId && choice.partNumber === partNumber ? { isSelected: !choice.isSelected } : {},
+    );
+  }
+
   function cancelExport(): void {
     cancelTasks();
     setStep({ name: 'selecting' });
@@ -155,8 +159,7 @@ export function createBackupExportStore({ services, journalStore, backupStore, t
   return {
     state,
     loadChoices: () => runTask(measureProjects, listeners),
-    toggleProject: (projectId: string) =>
-      updateChoices(({ project, isSelected }) => (project.id === projectId ? { isSelected: !isSelected } : {})),
+    toggleProject,
     exportBackup,
     shareFile,
     cancelExport,

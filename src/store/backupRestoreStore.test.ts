@@ -1,5 +1,6 @@
 import { loadAppStores } from './appStores';
 import { PICKED_FILE_URI } from '../../dev/backup/memoryBackupServices';
+import { generateJournal } from '../../dev/demo/generateJournal';
 import { buildBackup, buildProjectRecords } from '../../tests/support/backupFiles';
 import {
   checkBackup,
@@ -96,6 +97,50 @@ it('can be run again after the app was killed while moving photos', async () => 
 
   expect(await readRestoredPhotos()).toHaveLength(600);
   expect(readUserData(device).files.size).toBe(602);
+});
+
+describe('records that take several storage writes', () => {
+  const generatedRecords = { ...generateJournal({ seed: 1, sessionCounts: Array(20).fill(5) }), photos: [] };
+  const readSessions = async () => [...(await readStoredJournal(device)).getRecords('sessions')];
+
+  /** Resolves once the restore has started its sixth write, which never completes. */
+  async function interruptRestore() {
+    const { multiSet } = device.keyValueStorage;
+    const bytes = await buildBackup(generatedRecords);
+    let writeCount = 0;
+    await new Promise((resolve) => {
+      device.keyValueStorage.multiSet = (entries) =>
+        ++writeCount < 6 ? multiSet(entries) : new Promise(() => resolve());
+      void restoreBackup(stores, bytes);
+    });
+    device.keyValueStorage.multiSet = multiSet;
+  }
+
+  it('leave no session without its project when the app is killed', async () => {
+    await interruptRestore();
+
+    const journal = await readStoredJournal(device);
+    const sessions = await readSessions();
+    expect(sessions.length).toBeGreaterThan(1);
+    expect(sessions.filter(({ projectId }) => journal.getProject(projectId) === undefined)).toEqual([]);
+  });
+
+  it('are completed by a second restore after a kill', async () => {
+    await interruptRestore();
+
+    await restoreBackup(await loadAppStores(device), await buildBackup(generatedRecords));
+
+    expect(await readSessions()).toHaveLength(101);
+  });
+
+  it('are all stored if the user leaves the screen after the first write', async () => {
+    const restoreStore = await checkBackup(stores, await buildBackup(generatedRecords));
+    stores.journalStore.state.subscribe(restoreStore.cancelRestore);
+
+    await restoreStore.restoreBackup(getStep(restoreStore).preview);
+
+    expect(await readSessions()).toHaveLength(101);
+  });
 });
 
 it('does not copy a file for which there is no space', async () => {

@@ -6,6 +6,7 @@ import { getBackupErrorMessage, InvalidBackupError } from '../lib/backup/backupE
 import type { Backup } from '../lib/backup/readBackup';
 import { createRestoreFiles } from '../lib/backup/restoreFiles';
 import { getRestoreChanges, planRestore, type RestorePlan, type RestoreTarget } from '../lib/backup/restorePlan';
+import { writeBackupRecords } from '../lib/backup/restoreRecords';
 import type { TaskContext, Progress } from '../lib/tasks/taskContext';
 import { createTaskRunner } from '../lib/tasks/taskRunner';
 
@@ -21,7 +22,7 @@ type RestoreStep =
   | { name: 'checking' | 'restoring'; progress: Progress }
   | { name: 'invalid' | 'unreadable'; message: string }
   | { name: 'previewing' | 'restored'; preview: RestorePreview }
-  /** The records are in the journal, so the restore can no longer be cancelled. */
+  /** The records are entering the journal, so the restore can no longer be cancelled. */
   | { name: 'saving' }
   | { name: 'failed'; preview: RestorePreview; message: string };
 
@@ -79,11 +80,13 @@ export function createBackupRestoreStore(stores: AppStores) {
 
     setStep({ name: 'saving' });
     const nowMs = services.getCurrentTime();
-    journalStore.applyChanges(getRestoreChanges(target, backup.records, { includesDeleted, nowMs }));
+    await writeBackupRecords(backup.records, (entries) => {
+      journalStore.applyChanges(getRestoreChanges(target, entries, { includesDeleted, nowMs }));
+      // If this write fails, the storage store reports it and retries.
+      return stores.storageStore.flushWrites();
+    });
     stores.photoFileStore.notifyFilesChanged();
     await files.removeFiles();
-    // If this write fails, the storage store reports it and retries.
-    await stores.storageStore.flushWrites();
     setStep({ name: 'restored', preview: { backup, plan, includesDeleted } });
   }
 

@@ -1,4 +1,5 @@
 import { loadAppStores } from './appStores';
+import { deleteRecords } from './deleteRecords';
 import { buildProjectRecords } from '../../tests/support/backupFiles';
 import { exportBackup, listCacheFiles } from '../../tests/support/backupStores';
 import { buildPhotos, TEST_NOW } from '../../tests/support/builders';
@@ -38,6 +39,17 @@ describe('countUnexportedPhotos', () => {
     stores.sessionActions.setPhotoCaption(records.photos[0].id, 'Left wing');
 
     expect(stores.backupStore.countUnexportedPhotos()).toBe(0);
+  });
+
+  it('follows a deletion and its Undo', () => {
+    const counts = [stores.backupStore.countUnexportedPhotos()];
+
+    const undo = deleteRecords(stores, { photos: records.photos });
+    counts.push(stores.backupStore.countUnexportedPhotos());
+    undo();
+    counts.push(stores.backupStore.countUnexportedPhotos());
+
+    expect(counts).toEqual([3, 0, 3]);
   });
 
   it('combines the parts of an export', () => {

@@ -2,6 +2,7 @@ import type { CoreStores } from './coreStores';
 import { startPeriodicTask } from './periodicTask';
 import type { Photo } from '../domain/records';
 import { DAY_MS, HOUR_MS } from '../domain/time';
+import { createPhotoExportIndex, type PhotoExportIndex } from '../lib/backup/photoExportIndex';
 import type { Unsubscribe } from '../services/System';
 
 const WORK_DIRECTORY = 'backup-work';
@@ -14,13 +15,10 @@ const MIN_SHARED_FILE_RETENTION_MS = HOUR_MS;
 
 interface BackupState {
   exportedAt: number | null;
-  /** The `getPhotoKey` values of the exported photos, separated by spaces. */
+  /** As returned by `PhotoExportIndex.markExported`. */
   exportedPhotoKeys: string;
   sharedFiles: { path: string; sharedAt: number }[];
 }
-
-/** The last 48 bits of the id. Whole ids would reach Android's 2 MB limit on a stored value at 50,000 photos. */
-const getPhotoKey = (photo: Photo) => photo.id.slice(-12);
 
 /** Remembers what was exported, and owns the backup files in the cache directory. */
 export function createBackupStore({ services, storageStore, journalStore }: CoreStores) {
@@ -31,30 +29,19 @@ export function createBackupStore({ services, storageStore, journalStore }: Core
     sharedFiles: [],
   });
 
-  // Cached because Settings stays mounted, and asks again after every change to the journal.
-  let unexportedPhotoCount: number | null = null;
-  journalStore.state.subscribe(({ lastChanges }) => {
-    if (lastChanges.photos?.length) unexportedPhotoCount = null;
-  });
+  // Built on first use and then kept current, because Settings stays mounted and asks after every journal change.
+  let photoIndex: PhotoExportIndex | null = null;
+  journalStore.state.subscribe(({ lastChanges }) => photoIndex?.trackPhotos(lastChanges.photos ?? []));
 
-  const getExportedKeys = () => state.getState().exportedPhotoKeys.split(' ');
-  const getLiveKeys = () =>
-    [...journalStore.getJournal().getRecords('photos')].filter((photo) => photo.deletedAt === null).map(getPhotoKey);
-
-  function countUnexportedPhotos(): number {
-    if (unexportedPhotoCount === null) {
-      const exportedKeys = new Set(getExportedKeys());
-      unexportedPhotoCount = getLiveKeys().filter((key) => !exportedKeys.has(key)).length;
-    }
-    return unexportedPhotoCount;
-  }
+  const getPhotoIndex = () =>
+    (photoIndex ??= createPhotoExportIndex(
+      state.getState().exportedPhotoKeys,
+      journalStore.getJournal().getRecords('photos'),
+    ));
 
   /** Adds `photos` to those exported before, since a large journal is exported in parts. */
   function recordExport(photos: readonly Photo[]): void {
-    const exportedKeys = new Set([...getExportedKeys(), ...photos.map(getPhotoKey)]);
-    const liveExportedKeys = getLiveKeys().filter((key) => exportedKeys.has(key));
-    unexportedPhotoCount = null;
-    state.setState({ exportedAt: getCurrentTime(), exportedPhotoKeys: liveExportedKeys.join(' ') });
+    state.setState({ exportedAt: getCurrentTime(), exportedPhotoKeys: getPhotoIndex().markExported(photos) });
   }
 
   /** Starts or restarts the retention period of the shared file named `fileName`. Returns its path in `cacheFiles`. */
@@ -82,7 +69,7 @@ export function createBackupStore({ services, storageStore, journalStore }: Core
 
   return {
     state,
-    countUnexportedPhotos,
+    countUnexportedPhotos: () => getPhotoIndex().countUnexportedPhotos(),
     recordExport,
     createWorkPath: () => `${WORK_DIRECTORY}/${services.createId()}`,
     retainSharedFile,

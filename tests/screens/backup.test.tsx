@@ -67,6 +67,18 @@ describe('Export backup', () => {
     expect(listCacheFiles(device)).toEqual([]);
   });
 
+  it('exports one part of a project above 4 GB', async () => {
+    const device = await renderApp(records);
+    device.documentFiles.getByteCount = () => 2.5e9;
+    await openBackupScreen('Export backup');
+
+    await pressControl('checkbox', /Part 2 of 2 · 1 photo · 2.5 GB/);
+    await pressButton('Export');
+
+    await findHeading('Your backup is ready');
+    expect(screen.getByText('1 project still to export')).toBeOnTheScreen();
+  });
+
   describe('above 4 GB', () => {
     beforeEach(async () => {
       const device = await renderApp(joinRecords(records, buildProjectRecords({ title: 'Tote' })));

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { formatCount, formatInteger } from '../../domain/text';
 import { EXPORT_LIMITS } from '../../lib/backup/backupFormat';
-import { isWithinExportLimits, sumExportSizes, type ExportSize } from '../../lib/backup/exportContents';
+import { isWithinExportLimits, type ExportSize } from '../../lib/backup/exportContents';
+import { sumPartSizes } from '../../lib/backup/projectParts';
 import { formatByteCount } from '../../lib/format/formatByteCount';
 import type { ProjectChoice } from '../../store/backupExportStore';
 import { ProjectCover } from '../projects/ProjectCover';
@@ -20,7 +21,7 @@ const MAX_SIZE_TEXT = formatByteCount(EXPORT_LIMITS.byteCount);
 
 interface ExportProjectPickerProps {
   choices: readonly ProjectChoice[];
-  onToggle: (projectId: string) => void;
+  onToggle: (projectId: string, partNumber: number) => void;
   onExport: () => void;
 }
 
@@ -38,8 +39,13 @@ function PartsBanner() {
 }
 
 function ProjectChoiceRow({ choice, onPress }: { choice: ProjectChoice; onPress: () => void }) {
-  const { project, size, isSelected, isExported } = choice;
-  const sizeText = `${formatCount(size.photoFileCount, 'photo')} · ${formatByteCount(size.estimatedByteCount)}`;
+  const { project, partNumber, partCount, size, isSelected, isExported } = choice;
+  const details = [
+    isExported && 'Exported',
+    partCount > 1 && `Part ${partNumber} of ${partCount}`,
+    formatCount(size.photoFileCount, 'photo'),
+    formatByteCount(size.estimatedByteCount),
+  ];
   return (
     <View className="px-4 pb-2">
       <ListGroup>
@@ -47,7 +53,7 @@ function ProjectChoiceRow({ choice, onPress }: { choice: ProjectChoice; onPress:
           role="checkbox"
           isChecked={isSelected}
           title={project.title}
-          subtitle={isExported ? `Exported · ${sizeText}` : sizeText}
+          subtitle={details.filter(Boolean).join(' · ')}
           leading={<ProjectCover project={project} />}
           onPress={onPress}
         />
@@ -59,14 +65,11 @@ function ProjectChoiceRow({ choice, onPress }: { choice: ProjectChoice; onPress:
 function getSelectionText(size: ExportSize): string {
   if (size.projectCount === 0) return 'Choose at least one project';
   const sizeText = `${formatCount(size.projectCount, 'project')} · ${formatByteCount(size.estimatedByteCount)}`;
-  if (isWithinExportLimits(size)) return `${sizeText} of ${MAX_SIZE_TEXT}`;
-  return size.projectCount === 1
-    ? 'This project is too big for one file. Move some of its sessions to another project.'
-    : `${sizeText} is too much for one file`;
+  return isWithinExportLimits(size) ? `${sizeText} of ${MAX_SIZE_TEXT}` : `${sizeText} is too much for one file`;
 }
 
 function SelectionFooter({ choices, onExport }: Omit<ExportProjectPickerProps, 'onToggle'>) {
-  const size = sumExportSizes(choices.filter((choice) => choice.isSelected).map((choice) => choice.size));
+  const size = sumPartSizes(choices.filter((choice) => choice.isSelected));
   const isWithinLimits = isWithinExportLimits(size);
 
   return (
@@ -89,9 +92,11 @@ export function ExportProjectPicker({ choices, onToggle, onExport }: ExportProje
       footer={<SelectionFooter choices={choices} onExport={onExport} />}
     >
       <ScreenList
-        data={choices.map((choice) => ({ key: choice.project.id, type: 'project', choice }))}
+        data={choices.map((choice) => ({ key: `${choice.project.id}/${choice.partNumber}`, type: 'project', choice }))}
         ListHeaderComponent={PartsBanner}
-        renderItem={({ item }) => <ProjectChoiceRow choice={item.choice} onPress={() => onToggle(item.key)} />}
+        renderItem={({ item: { choice } }) => (
+          <ProjectChoiceRow choice={choice} onPress={() => onToggle(choice.project.id, choice.partNumber)} />
+        )}
       />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { BackupStats } from './BackupStats';
 import { RemotePhotosBanner } from './RemotePhotosBanner';
 import { formatCount } from '../../domain/text';
 import { useGoBack } from '../../hooks/useGoBack';
+import { sumPartSizes } from '../../lib/backup/projectParts';
 import { formatByteCount } from '../../lib/format/formatByteCount';
 import type { BackupExportStore, ExportedFile } from '../../store/backupExportStore';
 import { Banner } from '../ui/Banner';
@@ -20,7 +21,8 @@ import { ListRow } from '../ui/ListRow';
 export function ExportResult({ store, file }: { store: BackupExportStore; file: ExportedFile }) {
   const goBack = useGoBack();
   const { choices, isSharing } = useStore(store.state);
-  const remainingProjectCount = choices.filter(({ isSelected, isExported }) => !isSelected && !isExported).length;
+  const remainingChoices = choices.filter(({ isSelected, isExported }) => !isSelected && !isExported);
+  const remainingProjectCount = sumPartSizes(remainingChoices).projectCount;
 
   return (
     <ExportLayout

@@ -18,7 +18,7 @@ export const RESTORE_LIMITS = {
   photoByteCount: 30e6,
 };
 
-/** A larger journal is exported in parts, by project. */
+/** A larger journal is exported in several files: see `ProjectPart`. */
 export const EXPORT_LIMITS = { byteCount: 4e9, photoCount: 30_000 };
 
 /** The contents of `data.json`. */

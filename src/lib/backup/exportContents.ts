@@ -1,9 +1,8 @@
 import { EXPORT_LIMITS } from './backupFormat';
 import type { Journal } from '../../domain/journal';
-import { COLLECTION_NAMES, getPhotoPath, type Project, type RecordSet } from '../../domain/records';
-import { getProjectRecords } from '../../domain/recordTrees';
+import { COLLECTION_NAMES, getPhotoPath, type RecordSet } from '../../domain/records';
 import type { FileStore } from '../../services/FileStore';
-import { FILE_BATCH_SIZE, mapInBatches } from '../tasks/taskContext';
+import { mapInSlices } from '../tasks/taskContext';
 
 /** The JSON of a typical record, without a session's notes. */
 const RECORD_BYTE_COUNT = 250;
@@ -38,29 +37,27 @@ export async function measurePhotoFiles(
   const photos = [...journal.getRecords('photos')].filter((photo) => photo.deletedAt === null);
   const getByteCount = (photoId: string) =>
     knownByteCounts.get(photoId) || documentFiles.getByteCount(getPhotoPath(photoId));
-  return new Map(await mapInBatches(photos, signal, ({ id }) => [id, getByteCount(id)] as const, FILE_BATCH_SIZE));
+  return new Map(await mapInSlices(photos, signal, ({ id }) => [id, getByteCount(id)] as const));
 }
 
-export function getExportContents(
-  journal: Journal,
-  projects: readonly Project[],
-  photoByteCounts: PhotoByteCounts,
-): ExportContents {
-  const records = getProjectRecords(journal, projects);
-  const getByteCount = (photoId: string) => photoByteCounts.get(photoId) ?? 0;
-  const photoFileIds = records.photos.map(({ id }) => id).filter((id) => getByteCount(id) > 0);
-  const byteCounts = [
-    ...COLLECTION_NAMES.map((name) => records[name].length * RECORD_BYTE_COUNT),
-    ...records.sessions.map((session) => session.notes.length),
-    ...photoFileIds.map((id) => getByteCount(id) + PHOTO_ENTRY_BYTE_COUNT),
-  ];
+export function getExportContents(records: Required<RecordSet>, photoByteCounts: PhotoByteCounts): ExportContents {
+  const photoFileIds: string[] = [];
+  let estimatedByteCount = 0;
+  for (const name of COLLECTION_NAMES) estimatedByteCount += records[name].length * RECORD_BYTE_COUNT;
+  for (const { notes } of records.sessions) estimatedByteCount += notes.length;
+  for (const { id } of records.photos) {
+    const byteCount = photoByteCounts.get(id) ?? 0;
+    if (byteCount === 0) continue;
+    photoFileIds.push(id);
+    estimatedByteCount += byteCount + PHOTO_ENTRY_BYTE_COUNT;
+  }
 
   const size: ExportSize = {
-    projectCount: projects.length,
+    projectCount: records.projects.length,
     sessionCount: records.sessions.length,
     photoFileCount: photoFileIds.length,
     remotePhotoCount: records.photos.length - photoFileIds.length,
-    estimatedByteCount: byteCounts.reduce((total, byteCount) => total + byteCount, 0),
+    estimatedByteCount,
   };
   return { records, photoFileIds, size };
 }

@@ -14,19 +14,25 @@ const manifestSchema = headerSchema.extend({
   counts: z.object(mapCollections(() => z.number())),
   /** Of `data.json`. */
   sha256: digestSchema,
-  /** By photo id. A photo whose file was on another device has no key. */
-  photoSha256: z.record(digestSchema),
+  /** By photo id. A photo whose file was on another device has no key. The values are left to `parseDigest`. */
+  photoSha256: z.custom<Record<string, unknown>>((value) => z.getParsedType(value) === 'object'),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
+
+function parseValue<Value>(schema: z.ZodType<Value>, json: unknown): Value {
+  const result = schema.safeParse(json);
+  if (!result.success) throw new InvalidBackupError('damaged', `Invalid manifest: ${result.error.message}`);
+  return result.data;
+}
 
 export function parseManifest(json: unknown): Manifest {
   const format = headerSchema.safeParse(json).data?.format;
   if (format === undefined) throw new InvalidBackupError('notBackup', 'The manifest has no numeric format');
   if (format !== BACKUP_FORMAT)
     throw new InvalidBackupError('unknownFormat', `format must be ${BACKUP_FORMAT}, got ${format}`);
-
-  const result = manifestSchema.safeParse(json);
-  if (!result.success) throw new InvalidBackupError('damaged', `Invalid manifest: ${result.error.message}`);
-  return result.data;
+  return parseValue(manifestSchema, json);
 }
+
+/** Separate from `parseManifest`, so that thousands of digests can be parsed in time slices. */
+export const parseDigest = (json: unknown) => parseValue(digestSchema, json);

@@ -4,9 +4,9 @@ import { InvalidBackupError } from './backupErrors';
 import { mapCollections, type BackupRecords, type RecordCounts } from './backupFormat';
 import { COLLECTION_NAMES, type CollectionName, type SharedRecord } from '../../domain/records';
 import { RECORD_SCHEMAS } from '../../domain/recordSchemas';
-import { mapInBatches, type TaskContext } from '../tasks/taskContext';
+import { mapInSlices, type TaskContext } from '../tasks/taskContext';
 
-/** Leaves the elements unvisited, so that they can be parsed in batches. */
+/** Leaves the elements unvisited, so that they can be parsed in time slices. */
 const collectionsSchema = z.object(mapCollections(() => z.custom<unknown[]>(Array.isArray)));
 
 type IdSets = Record<CollectionName, Set<string>>;
@@ -29,7 +29,7 @@ function parseRecord(name: CollectionName, json: unknown, parsedIds: IdSets): Sh
   return record;
 }
 
-/** Validates the contents of `data.json`, yielding to the event loop between batches. */
+/** Validates the contents of `data.json`, yielding to the event loop between time slices. */
 export async function parseRecords(
   json: unknown,
   expectedCounts: RecordCounts,
@@ -51,7 +51,7 @@ export async function parseRecords(
       );
 
     task.reportProgress({ label: 'Projects and sessions', fraction: index / COLLECTION_NAMES.length });
-    records[name] = await mapInBatches(collections[name], task.signal, (item) => parseRecord(name, item, parsedIds));
+    records[name] = await mapInSlices(collections[name], task.signal, (item) => parseRecord(name, item, parsedIds));
   }
   return records as BackupRecords;
 }

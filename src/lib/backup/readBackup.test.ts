@@ -155,10 +155,14 @@ describe('a backup of 35,000 records', () => {
   });
 
   it('lets timers run throughout its validation', async () => {
+    // Each reading of the clock advances it by 0.05 ms, whatever the speed of the machine.
+    let nowMs = 0;
+    const readClock = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 0.05));
     let timerCount = 0;
     const intervalId = setInterval(() => timerCount++, 0);
 
     await readBytes(bytes).finally(() => clearInterval(intervalId));
+    readClock.mockRestore();
 
     expect(timerCount).toBeGreaterThan(100);
   });

@@ -7,13 +7,15 @@ import {
   type BackupRecords,
 } from './backupFormat';
 import { assertChecksum, assertDigest } from './checksum';
-import { parseManifest } from './manifest';
+import { parseJsonInChunks } from './chunkedJson';
+import { parseDigest, parseManifest } from './manifest';
 import { parseRecords } from './parseRecords';
 import { readZipDirectory, type ZipEntry } from './zipDirectory';
 import { assertEntrySize, readZipEntry } from './zipEntry';
 import type { ComputeSha256 } from '../../services/BackupServices';
 import type { FileRangeReader } from '../../services/FileStore';
-import { createSubtask, forEachPhoto, type TaskContext } from '../tasks/taskContext';
+import { createSubtask, forEachPhoto, mapInSlices, type TaskContext } from '../tasks/taskContext';
+import { startTimeSlice } from '../tasks/timeSlice';
 
 export interface BackupPhotoFile {
   photoId: string;
@@ -54,9 +56,11 @@ function createEntryIndex(entries: readonly ZipEntry[]) {
   return { getEntry, hasEntry: (name: string) => entriesByName.has(rootDirectory + name) };
 }
 
-function parseJson(name: string, bytes: Uint8Array): unknown {
+const parseJson = (bytes: Uint8Array): unknown => JSON.parse(new TextDecoder().decode(bytes));
+
+async function parseEntry(name: string, bytes: Uint8Array, parseBytes: typeof parseJson): Promise<unknown> {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return await parseBytes(bytes);
   } catch (error) {
     throw new InvalidBackupError('damaged', `Cannot parse "${name}": ${error}`);
   }
@@ -68,15 +72,18 @@ export async function readBackup(
   reader: FileRangeReader,
   task: TaskContext,
 ): Promise<Backup> {
+  const { yieldIfExpired } = startTimeSlice();
   const { comment, entries } = await readZipDirectory(reader);
   const { getEntry, hasEntry } = createEntryIndex(entries);
 
   // The manifest comes first: a later format may change any other part, and must be reported as unknown, not damaged.
   const manifestBytes = await readZipEntry(reader, getEntry(MANIFEST_ENTRY_NAME, RESTORE_LIMITS.manifestByteCount));
-  const manifest = parseManifest(parseJson(MANIFEST_ENTRY_NAME, manifestBytes));
+  const manifest = parseManifest(await parseEntry(MANIFEST_ENTRY_NAME, manifestBytes, parseJson));
+  await yieldIfExpired();
 
   const dataEntry = getEntry(DATA_ENTRY_NAME, RESTORE_LIMITS.dataByteCount);
-  const photoFiles = Object.entries(manifest.photoSha256).map(([photoId, digest]): BackupPhotoFile => {
+  const photoFiles = await mapInSlices(Object.keys(manifest.photoSha256), task.signal, (photoId): BackupPhotoFile => {
+    const digest = parseDigest(manifest.photoSha256[photoId]);
     const entry = getEntry(getPhotoEntryName(photoId), RESTORE_LIMITS.photoByteCount);
     async function readBytes() {
       const bytes = await readZipEntry(reader, entry);
@@ -91,12 +98,17 @@ export async function readBackup(
   async function readRecords(): Promise<BackupRecords> {
     const bytes = await readZipEntry(reader, dataEntry);
     await assertDigest(computeSha256, DATA_ENTRY_NAME, bytes, manifest.sha256);
-    return parseRecords(parseJson(DATA_ENTRY_NAME, bytes), manifest.counts, createSubtask(task, 0.4, 0.5));
+    await yieldIfExpired();
+    const json = await parseEntry(DATA_ENTRY_NAME, bytes, parseJsonInChunks);
+    return parseRecords(json, manifest.counts, createSubtask(task, 0.4, 0.5));
   }
   const records = await readRecords();
 
   // After this check every photoId is the id of a validated record, and so is safe in a file path.
-  const storedIds = records.photos.map(({ id }) => id).filter((id) => hasEntry(getPhotoEntryName(id)));
+  const storedIds = (
+    await mapInSlices(records.photos, task.signal, ({ id }) => (hasEntry(getPhotoEntryName(id)) ? [id] : []))
+  ).flat();
+  await yieldIfExpired();
   if (storedIds.length !== photoFiles.length || storedIds.some((id) => manifest.photoSha256[id] === undefined))
     throw new InvalidBackupError(
       'wrongCounts',

@@ -7,6 +7,7 @@ import type { PickedFile } from '../../services/BackupServices';
 import type { FileRangeReader } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
 import { createSubtask, forEachPhoto, type TaskContext } from '../tasks/taskContext';
+import { startTimeSlice } from '../tasks/timeSlice';
 
 /** The part of the progress bar that extraction takes; moving the extracted files takes the rest. */
 const EXTRACTION_FRACTION = 0.9;
@@ -40,18 +41,21 @@ export function createRestoreFiles(
 
   /** Never replaces an existing file, and so never removes one when it rolls back. */
   async function commitPhotos(photoFiles: readonly BackupPhotoFile[], task: TaskContext): Promise<void> {
+    const { yieldIfExpired } = startTimeSlice();
     const committedPaths: string[] = [];
     try {
       for (const [index, { photoId }] of photoFiles.entries()) {
         task.reportProgress({ label: 'Adding to your journal', fraction: index / photoFiles.length });
         const path = getPhotoPath(photoId);
-        if (documentFiles.hasFile(path)) continue;
-        committedPaths.push(path);
-        await documentFiles.moveFile(cacheFiles.getUri(getStagedPath(photoId)), path);
+        if (!documentFiles.hasFile(path)) {
+          committedPaths.push(path);
+          await documentFiles.moveFile(cacheFiles.getUri(getStagedPath(photoId)), path);
+        }
+        await yieldIfExpired();
         task.signal.throwIfAborted();
       }
     } catch (error) {
-      for (const path of committedPaths) await documentFiles.removeFile(path);
+      for (const path of committedPaths) await documentFiles.removeFile(path).then(yieldIfExpired);
       throw error;
     }
   }

@@ -5,9 +5,15 @@ import { isRecordVisible, type Journal } from '../../domain/journal';
 import { mergeRecord } from '../../domain/mergeRecord';
 import { COLLECTION_NAMES, type CollectionName, type RecordSet, type SharedRecord } from '../../domain/records';
 import { SECOND_MS } from '../../domain/time';
-import { FILE_BATCH_SIZE, mapInBatches } from '../tasks/taskContext';
+import { createRecordSet, type RecordEntry } from '../storage/recordBatches';
+import { mapInSlices } from '../tasks/taskContext';
 
 type BackupRecord = SharedRecord<CollectionName>;
+
+export interface BackupEntry {
+  name: CollectionName;
+  record: BackupRecord;
+}
 
 /** The device that a backup is restored to. */
 export interface RestoreTarget {
@@ -50,7 +56,7 @@ async function countOutcomes(target: RestoreTarget, records: BackupRecords, sign
   const counts = { added: createCounts(), updated: createCounts(), deleted: createCounts() };
   for (const name of COLLECTION_NAMES) {
     const isMainCollection = name === 'projects' || name === 'sessions' || name === 'photos';
-    await mapInBatches(records[name], signal, (record: BackupRecord) => {
+    await mapInSlices(records[name], signal, (record: BackupRecord) => {
       const outcome = getOutcome(target, name, record);
       if (outcome === 'unchanged') return;
       const isAlwaysCounted = outcome === 'updated' || (outcome === 'added' && isMainCollection);
@@ -74,11 +80,11 @@ async function groupPhotoFiles(target: RestoreTarget, backup: Backup, signal: Ab
       groups.missing.push(file);
   }
 
-  await mapInBatches(backup.records.photos, signal, addPhotoFile, FILE_BATCH_SIZE);
+  await mapInSlices(backup.records.photos, signal, addPhotoFile);
   return groups;
 }
 
-/** Determines what restoring `backup` would change, yielding to the event loop between batches. */
+/** Determines what restoring `backup` would change, yielding to the event loop between time slices. */
 export async function planRestore(target: RestoreTarget, backup: Backup, signal: AbortSignal): Promise<RestorePlan> {
   return {
     counts: await countOutcomes(target, backup.records, signal),
@@ -102,17 +108,17 @@ function undeleteRecord(record: BackupRecord, tombstone: BackupRecord, nowMs: nu
 /** Returns the records to write. Synchronous, so that no edit or sync comes between the merge and the write. */
 export function getRestoreChanges(
   target: RestoreTarget,
-  records: BackupRecords,
+  entries: readonly BackupEntry[],
   { includesDeleted, nowMs }: { includesDeleted: boolean; nowMs: number },
 ): RecordSet {
-  function getChanges(name: CollectionName, record: BackupRecord) {
+  function getChanges({ name, record }: BackupEntry): RecordEntry[] {
     const outcome = getOutcome(target, name, record);
     if (outcome === 'unchanged' || (outcome === 'deleted' && !includesDeleted)) return [];
 
     const localRecord = target.journal.getRecord(name, record.id);
     const incomingRecord = localRecord && outcome === 'deleted' ? undeleteRecord(record, localRecord, nowMs) : record;
-    return [mergeRecord(name, localRecord, incomingRecord, 'backup')];
+    return [{ name, record: mergeRecord(name, localRecord, incomingRecord, 'backup') }];
   }
 
-  return mapCollections((name) => records[name].flatMap((record) => getChanges(name, record))) as RecordSet;
+  return createRecordSet(entries.flatMap(getChanges));
 }

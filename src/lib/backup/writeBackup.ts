@@ -8,6 +8,7 @@ import {
   RESTORE_LIMITS,
 } from './backupFormat';
 import { CHECKSUM_LENGTH, computeHexDigest, createChecksumWriter } from './checksum';
+import { encodeArrays } from './chunkedJson';
 import type { ExportContents } from './exportContents';
 import type { Manifest } from './manifest';
 import { createZipWriter } from './zipWriter';
@@ -16,17 +17,15 @@ import { COLLECTION_NAMES, getPhotoPath, type JournalRecord, type RecordSet } fr
 import { getDeviceLocalTime } from '../../domain/time';
 import type { FileAppender } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
-import { forEachPhoto, mapInBatches, type TaskContext } from '../tasks/taskContext';
-
-const encodeJson = (value: object) => new TextEncoder().encode(JSON.stringify(value));
+import { forEachPhoto, mapInSlices, type TaskContext } from '../tasks/taskContext';
 
 /** A deleted project or session that a live descendant keeps visible is exported as live. */
 const getExportedRecord = (record: JournalRecord) => ({ ...getSharedRecord(record), deletedAt: null });
 
 async function encodeRecords(records: Required<RecordSet>, signal: AbortSignal): Promise<Uint8Array> {
   const data = mapCollections<object[]>(() => []);
-  for (const name of COLLECTION_NAMES) data[name] = await mapInBatches(records[name], signal, getExportedRecord);
-  const bytes = encodeJson(data);
+  for (const name of COLLECTION_NAMES) data[name] = await mapInSlices(records[name], signal, getExportedRecord);
+  const bytes = await encodeArrays(data);
   assertWithinLimit(`Size of "${DATA_ENTRY_NAME}"`, bytes.length, RESTORE_LIMITS.dataByteCount);
   return bytes;
 }
@@ -40,17 +39,11 @@ export async function writeBackup(
 ): Promise<void> {
   const createdAt = services.getCurrentTime();
   const checksumWriter = createChecksumWriter(services.computeSha256, appender);
-  const zipWriter = await createZipWriter({
-    // The manifest is last because it holds the digests of the other entries.
-    entryNames: [DATA_ENTRY_NAME, ...photoFileIds.map(getPhotoEntryName), MANIFEST_ENTRY_NAME],
-    entryDate: new Date(getDeviceLocalTime(createdAt)),
-    commentLength: CHECKSUM_LENGTH,
-    signal: task.signal,
-    writeBytes: checksumWriter.writeBytes,
-  });
+  const entryDate = new Date(getDeviceLocalTime(createdAt));
+  const zipWriter = createZipWriter({ entryDate, writeBytes: checksumWriter.writeBytes });
 
-  async function writeAndHashEntry(bytes: Uint8Array): Promise<string> {
-    await zipWriter.writeNextEntry(bytes);
+  async function writeAndHashEntry(name: string, bytes: Uint8Array): Promise<string> {
+    await zipWriter.writeEntry(name, bytes);
     return computeHexDigest(services.computeSha256, bytes);
   }
 
@@ -58,15 +51,16 @@ export async function writeBackup(
     format: BACKUP_FORMAT,
     createdAt,
     counts: mapCollections((name) => records[name].length),
-    sha256: await writeAndHashEntry(await encodeRecords(records, task.signal)),
+    sha256: await writeAndHashEntry(DATA_ENTRY_NAME, await encodeRecords(records, task.signal)),
     photoSha256: {},
   };
   await forEachPhoto(photoFileIds, task, async (photoId) => {
     const bytes = await services.documentFiles.readBytes(getPhotoPath(photoId));
-    manifest.photoSha256[photoId] = await writeAndHashEntry(bytes);
+    manifest.photoSha256[photoId] = await writeAndHashEntry(getPhotoEntryName(photoId), bytes);
   });
 
-  await zipWriter.writeNextEntry(encodeJson(manifest));
-  await zipWriter.finishArchive();
+  // The manifest is last because it holds the digests of the other entries.
+  await zipWriter.writeEntry(MANIFEST_ENTRY_NAME, new TextEncoder().encode(JSON.stringify(manifest)));
+  await zipWriter.finishArchive(CHECKSUM_LENGTH);
   await checksumWriter.writeChecksum();
 }

@@ -1,11 +1,9 @@
 import { assertWithinLimit, InvalidBackupError } from './backupErrors';
 import { RESTORE_LIMITS } from './backupFormat';
+import { createDataView, DIRECTORY_HEADER, END_RECORD, LOCAL_HEADER } from './zipFormat';
 import type { FileRangeReader } from '../../services/FileStore';
+import { startTimeSlice } from '../tasks/timeSlice';
 
-// Signatures, lengths and field offsets are those of PKWARE's APPNOTE.TXT, section 4.3. Fields are little-endian.
-const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
-const DIRECTORY_HEADER = { signature: 0x02014b50, length: 46 };
-const END_RECORD = { signature: 0x06054b50, length: 22 };
 const MAX_COMMENT_LENGTH = 0xffff;
 const ENCRYPTION_FLAG = 1;
 
@@ -20,10 +18,10 @@ export interface ZipEntry {
 }
 
 function createFieldReader(bytes: Uint8Array) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const view = createDataView(bytes);
   const decoder = new TextDecoder();
   return {
-    hasRecord: ({ signature, length }: typeof END_RECORD, offset: number) =>
+    hasRecord: ({ signature, length }: { signature: number; length: number }, offset: number) =>
       offset + length <= bytes.length && view.getUint32(offset, true) === signature,
     readUint16: (offset: number) => view.getUint16(offset, true),
     readUint32: (offset: number) => view.getUint32(offset, true),
@@ -38,16 +36,17 @@ async function readExactRange(reader: FileRangeReader, offset: number, length: n
 }
 
 async function readEndRecord(reader: FileRangeReader) {
+  const { fields } = END_RECORD;
   const tailLength = Math.min(reader.byteCount, END_RECORD.length + MAX_COMMENT_LENGTH);
   const tail = createFieldReader(await reader.readRange(reader.byteCount - tailLength, tailLength));
 
   for (let offset = tailLength - END_RECORD.length; offset >= 0; offset--) {
     const commentLength = tailLength - offset - END_RECORD.length;
-    if (tail.hasRecord(END_RECORD, offset) && tail.readUint16(offset + 20) === commentLength) {
+    if (tail.hasRecord(END_RECORD, offset) && tail.readUint16(offset + fields.commentLength) === commentLength) {
       return {
-        entryCount: tail.readUint16(offset + 10),
-        directoryByteCount: tail.readUint32(offset + 12),
-        directoryOffset: tail.readUint32(offset + 16),
+        entryCount: tail.readUint16(offset + fields.entryCount),
+        directoryByteCount: tail.readUint32(offset + fields.directoryByteCount),
+        directoryOffset: tail.readUint32(offset + fields.directoryOffset),
         comment: tail.readText(offset + END_RECORD.length, commentLength),
       };
     }
@@ -66,24 +65,27 @@ export async function readZipDirectory(reader: FileRangeReader): Promise<{ comme
   assertWithinLimit('directoryByteCount', directoryByteCount, RESTORE_LIMITS.directoryByteCount);
 
   const directory = createFieldReader(await readExactRange(reader, directoryOffset, directoryByteCount));
+  const { fields } = DIRECTORY_HEADER;
+  const { yieldIfExpired } = startTimeSlice();
   const entries: ZipEntry[] = [];
   let offset = 0;
   while (entries.length < entryCount) {
     if (!directory.hasRecord(DIRECTORY_HEADER, offset))
       throw new InvalidBackupError('damaged', `No central directory header at offset ${directoryOffset + offset}`);
 
-    const nameLength = directory.readUint16(offset + 28);
-    const extraFieldLength = directory.readUint16(offset + 30);
-    const commentLength = directory.readUint16(offset + 32);
+    const nameLength = directory.readUint16(offset + fields.nameLength);
+    const extraFieldLength = directory.readUint16(offset + fields.extraFieldLength);
+    const commentLength = directory.readUint16(offset + fields.commentLength);
     entries.push({
       name: directory.readText(offset + DIRECTORY_HEADER.length, nameLength).replaceAll('\\', '/'),
-      isEncrypted: (directory.readUint16(offset + 8) & ENCRYPTION_FLAG) !== 0,
-      compressionMethod: directory.readUint16(offset + 10),
-      compressedByteCount: directory.readUint32(offset + 20),
-      byteCount: directory.readUint32(offset + 24),
-      headerOffset: directory.readUint32(offset + 42),
+      isEncrypted: (directory.readUint16(offset + fields.flags) & ENCRYPTION_FLAG) !== 0,
+      compressionMethod: directory.readUint16(offset + fields.compressionMethod),
+      compressedByteCount: directory.readUint32(offset + fields.compressedByteCount),
+      byteCount: directory.readUint32(offset + fields.byteCount),
+      headerOffset: directory.readUint32(offset + fields.headerOffset),
     });
     offset += DIRECTORY_HEADER.length + nameLength + extraFieldLength + commentLength;
+    await yieldIfExpired();
   }
 
   const totalByteCount = entries.reduce((byteCount, entry) => byteCount + entry.byteCount, 0);
@@ -97,8 +99,8 @@ export async function readCompressedBytes(reader: FileRangeReader, entry: ZipEnt
   if (!header.hasRecord(LOCAL_HEADER, 0))
     throw new InvalidBackupError('damaged', `No local header at offset ${entry.headerOffset}`);
 
-  const nameLength = header.readUint16(26);
-  const extraFieldLength = header.readUint16(28);
+  const nameLength = header.readUint16(LOCAL_HEADER.fields.nameLength);
+  const extraFieldLength = header.readUint16(LOCAL_HEADER.fields.extraFieldLength);
   const contentOffset = entry.headerOffset + LOCAL_HEADER.length + nameLength + extraFieldLength;
   return readExactRange(reader, contentOffset, entry.compressedByteCount);
 }

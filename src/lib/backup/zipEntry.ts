@@ -3,6 +3,7 @@ import { Inflate } from 'fflate';
 import { assertWithinLimit, InvalidBackupError } from './backupErrors';
 import { readCompressedBytes, type ZipEntry } from './zipDirectory';
 import type { FileRangeReader } from '../../services/FileStore';
+import { startTimeSlice } from '../tasks/timeSlice';
 
 const STORE_METHOD = 0;
 const DEFLATE_METHOD = 8;
@@ -10,7 +11,8 @@ const DEFLATE_METHOD = 8;
 /** Deflate expands at most 1,032 times, so one step yields at most 17 MB whatever size the entry declares. */
 const INFLATE_STEP_BYTE_COUNT = 16 * 1024;
 
-function inflateEntry(compressedBytes: Uint8Array, entry: ZipEntry): Uint8Array {
+async function inflateEntry(compressedBytes: Uint8Array, entry: ZipEntry): Promise<Uint8Array> {
+  const { yieldIfExpired } = startTimeSlice();
   const bytes = new Uint8Array(entry.byteCount);
   let length = 0;
   const inflater = new Inflate((part) => {
@@ -23,6 +25,7 @@ function inflateEntry(compressedBytes: Uint8Array, entry: ZipEntry): Uint8Array 
     for (let offset = 0; offset < compressedBytes.length; offset += INFLATE_STEP_BYTE_COUNT) {
       const endOffset = offset + INFLATE_STEP_BYTE_COUNT;
       inflater.push(compressedBytes.subarray(offset, endOffset), endOffset >= compressedBytes.length);
+      await yieldIfExpired();
     }
   } catch (error) {
     throw new InvalidBackupError('damaged', `Cannot inflate "${entry.name}": ${error}`);

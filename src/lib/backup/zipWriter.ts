@@ -1,64 +1,74 @@
 import JSZip from 'jszip';
 
 import { concatBytes } from './concatBytes';
-import { mapInBatches } from '../tasks/taskContext';
+import { createDataView, DIRECTORY_HEADER, END_RECORD } from './zipFormat';
+import { startTimeSlice } from '../tasks/timeSlice';
 
 interface ZipWriterOptions {
-  entryNames: readonly string[];
   /** JSZip stores the UTC reading of this date, which unzip tools show as local time. */
   entryDate: Date;
-  /** The length of the comment that the caller appends after `finishArchive`. */
-  commentLength: number;
-  signal: AbortSignal;
   writeBytes: (bytes: Uint8Array) => Promise<void>;
 }
 
+const waitForImmediate = () => new Promise<void>((resolve) => setImmediate(resolve));
+
+/** Like `generateAsync`, but yields: JSZip schedules its steps with `setImmediate`, a microtask in React Native. */
+async function generateInSlices(zip: JSZip): Promise<Uint8Array> {
+  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
+  const archive = stream.accumulate();
+  let isSettled = false;
+  void Promise.allSettled([archive]).then(() => (isSettled = true));
+
+  const slice = startTimeSlice();
+  while (!isSettled) {
+    // Resuming takes one step, so a slice makes progress only if it has two.
+    await waitForImmediate();
+    await waitForImmediate();
+    if (slice.isExpired()) {
+      stream.pause();
+      await slice.yieldIfExpired();
+      stream.resume();
+    }
+  }
+  return archive;
+}
+
 /**
- * Streams an uncompressed zip while holding one entry in memory. JSZip needs all entries up front, so each is added as
- * a pending promise, which `writeNextEntry` resolves in the order of `entryNames`.
+ * Streams an uncompressed zip while holding one entry in memory. JSZip needs all entries of an archive up front and
+ * prepares them in one task, so each entry is zipped by itself, and these archives are joined.
  */
-export async function createZipWriter({ entryNames, entryDate, commentLength, signal, writeBytes }: ZipWriterOptions) {
-  const zip = new JSZip();
-  const entryResolvers: ((bytes: Uint8Array) => void)[] = [];
-  await mapInBatches(entryNames, signal, (name) => {
-    const content = new Promise<Uint8Array>((resolve) => entryResolvers.push(resolve));
-    zip.file(name, content, { binary: true, createFolders: false, date: entryDate });
-  });
+export function createZipWriter({ entryDate, writeBytes }: ZipWriterOptions) {
+  const directoryHeaders: Uint8Array[] = [];
+  let writtenByteCount = 0;
 
-  const comment = ' '.repeat(commentLength);
-  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE', comment });
-  // The stream releases an entry's content once it is written; `zip` would retain it.
-  entryNames.forEach((name) => zip.remove(name));
+  async function writeEntry(name: string, content: Uint8Array): Promise<void> {
+    const archive = await generateInSlices(new JSZip().file(name, content, { createFolders: false, date: entryDate }));
+    const endRecord = createDataView(archive.subarray(-END_RECORD.length));
+    const entryByteCount = endRecord.getUint32(END_RECORD.fields.directoryOffset, true);
 
-  const outputChunks: Uint8Array[] = [];
-  let pendingEntry: { resolve: () => void; reject: (error: Error) => void } | undefined;
-  const streamEnd = new Promise<void>((resolve) => stream.on('end', resolve));
-  stream.on('error', (error) => pendingEntry?.reject(error));
-  // JSZip emits the chunks of an entry together, once it has the CRC for the entry's header.
-  stream.on('data', (chunk) => {
-    outputChunks.push(chunk);
-    pendingEntry?.resolve();
-  });
-  stream.resume();
+    const directoryHeader = archive.slice(entryByteCount, -END_RECORD.length);
+    createDataView(directoryHeader).setUint32(DIRECTORY_HEADER.fields.headerOffset, writtenByteCount, true);
+    directoryHeaders.push(directoryHeader);
 
-  /** The output of each entry is written by the following call, because that of the last includes the comment. */
-  async function writeNextEntry(content: Uint8Array): Promise<void> {
-    const resolveContent = entryResolvers.shift();
-    if (resolveContent === undefined) throw new RangeError(`All ${entryNames.length} entries are already written`);
-
-    for (const chunk of outputChunks.splice(0)) await writeBytes(chunk);
-    await new Promise<void>((resolve, reject) => {
-      pendingEntry = { resolve, reject };
-      resolveContent(content);
-    });
+    await writeBytes(archive.subarray(0, entryByteCount));
+    writtenByteCount += entryByteCount;
   }
 
-  /** Writes the rest of the archive, up to its comment. */
-  async function finishArchive(): Promise<void> {
-    await streamEnd;
-    const bytes = concatBytes(outputChunks);
-    await writeBytes(bytes.subarray(0, bytes.length - commentLength));
+  /** Writes the rest of the archive up to its comment, which the caller appends. */
+  async function finishArchive(commentLength: number): Promise<void> {
+    const directory = concatBytes(directoryHeaders);
+    const endRecord = new Uint8Array(END_RECORD.length);
+    const view = createDataView(endRecord);
+    const { signature, fields } = END_RECORD;
+    view.setUint32(0, signature, true);
+    view.setUint16(fields.diskEntryCount, directoryHeaders.length, true);
+    view.setUint16(fields.entryCount, directoryHeaders.length, true);
+    view.setUint32(fields.directoryByteCount, directory.length, true);
+    view.setUint32(fields.directoryOffset, writtenByteCount, true);
+    view.setUint16(fields.commentLength, commentLength, true);
+    await writeBytes(directory);
+    await writeBytes(endRecord);
   }
 
-  return { writeNextEntry, finishArchive };
+  return { writeEntry, finishArchive };
 }

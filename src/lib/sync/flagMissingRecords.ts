@@ -1,7 +1,7 @@
-import { createRecordSet, scanJournal, writeByShard, type RecordEntry } from './batching';
 import type { SyncContext } from './syncContext';
 import { isRecordVisible } from '../../domain/journal';
 import { mapRecords } from '../../domain/records';
+import { createRecordSet, scanJournal, writeByShard, type RecordEntry } from '../storage/recordBatches';
 
 /** Flags for upload the visible records whose id is not in `serverIds`. Absence from the server never deletes. */
 export async function flagMissingRecords(

@@ -1,10 +1,10 @@
-import { writeByShard, type RecordEntry } from './batching';
 import { mergeServerRecords } from './mergeServerRecords';
 import type { RecordKey, SyncContext } from './syncContext';
 import { mergeRecord } from '../../domain/mergeRecord';
 import type { CollectionName } from '../../domain/records';
 import { RECORD_SCHEMAS } from '../../domain/recordSchemas';
 import type { RemoteDocument } from '../../services/RemoteJournal';
+import { writeByShard, type RecordEntry } from '../storage/recordBatches';
 import { forEachInChunks, waitForTimeout } from '../tasks/chunking';
 import { createSerialQueue } from '../tasks/serialQueue';
 

@@ -1,7 +1,7 @@
-import { createRecordSet, type RecordEntry } from './batching';
 import { TOMBSTONE_RETENTION_MS, type SyncContext } from './syncContext';
 import { getSharedRecord, mergeRecord } from '../../domain/mergeRecord';
 import { hasChangedFields, type JournalRecord, type Photo } from '../../domain/records';
+import { createRecordSet, type RecordEntry } from '../storage/recordBatches';
 
 /** Returns `localRecord` itself if nothing needs to be stored. */
 function getMergedRecord(localRecord: JournalRecord | undefined, { name, record }: RecordEntry): JournalRecord {

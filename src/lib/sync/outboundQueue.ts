@@ -1,7 +1,7 @@
-import { scanJournal, type RecordEntry } from './batching';
 import type { RecordKey, SyncContext } from './syncContext';
 import { appendToGroup } from '../../domain/collections';
 import { forEachRecord, type RecordSet } from '../../domain/records';
+import { scanJournal, type RecordEntry } from '../storage/recordBatches';
 import { forEachInChunks } from '../tasks/chunking';
 
 const QUEUED_RECORDS_PER_TASK = 2000;

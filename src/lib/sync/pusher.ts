@@ -1,10 +1,10 @@
-import { createRecordSet, writeByShard, type RecordEntry } from './batching';
 import type { InboundQueue } from './inboundQueue';
 import type { OutboundQueue } from './outboundQueue';
 import type { SyncContext } from './syncContext';
 import { getSharedRecord } from '../../domain/mergeRecord';
 import { mapRecords } from '../../domain/records';
 import { getSyncErrorCode } from '../../services/SyncError';
+import { createRecordSet, writeByShard, type RecordEntry } from '../storage/recordBatches';
 import { forEachInChunks } from '../tasks/chunking';
 
 const MAX_IN_FLIGHT_COUNT = 100;

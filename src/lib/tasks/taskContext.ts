@@ -1,4 +1,4 @@
-import { forEachInChunks } from './chunking';
+import { startTimeSlice } from './timeSlice';
 import { formatInteger } from '../../domain/text';
 
 export interface Progress {
@@ -14,23 +14,19 @@ export interface TaskContext {
   reportProgress(progress: Progress): void;
 }
 
-/** Small enough that validating one batch of records takes about a frame. */
-const RECORD_BATCH_SIZE = 200;
-/** For work that makes a synchronous file system call per item. */
-export const FILE_BATCH_SIZE = 50;
-
-/** Maps `items`, yielding to the event loop between batches. */
-export async function mapInBatches<Item, Result>(
+/** Maps `items`, yielding to the event loop between time slices. */
+export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   signal: AbortSignal,
   mapItem: (item: Item) => Result,
-  batchSize = RECORD_BATCH_SIZE,
 ): Promise<Result[]> {
+  const slice = startTimeSlice();
   const results: Result[] = [];
-  await forEachInChunks(items, batchSize, (item) => {
+  for (const item of items) {
     signal.throwIfAborted();
     results.push(mapItem(item));
-  });
+    if (slice.isExpired()) await slice.yieldIfExpired();
+  }
   return results;
 }
 

@@ -1,7 +1,13 @@
+import { getShardKey } from './storageFormat';
 import { appendToGroup, groupBy, splitIntoChunks } from '../../domain/collections';
 import type { Journal } from '../../domain/journal';
-import { COLLECTION_NAMES, type CollectionName, type JournalRecord, type RecordSet } from '../../domain/records';
-import { getShardKey } from '../storage/storageFormat';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type JournalRecord,
+  type RecordSet,
+  type SharedRecord,
+} from '../../domain/records';
 import { forEachInChunks, waitForTimeout } from '../tasks/chunking';
 
 /** These sizes keep one task within a frame on an interpreter. */
@@ -20,19 +26,33 @@ export async function scanJournal(journal: Journal, visitEntry: (entry: RecordEn
   }
 }
 
+export async function groupByShard<Entry extends { record: SharedRecord<CollectionName> }>(
+  entries: Iterable<Entry>,
+): Promise<Entry[][]> {
+  const entriesByShard = new Map<string, Entry[]>();
+  await forEachInChunks(entries, SCANNED_RECORDS_PER_TASK, (entry) =>
+    appendToGroup(entriesByShard, getShardKey(entry.record), entry),
+  );
+  return [...entriesByShard.values()];
+}
+
+/** Passes a few of `shardGroups` to `writeBatch` at a time, yielding to the event loop between the calls. */
+export async function writeShardGroups<Entry>(
+  shardGroups: readonly Entry[][],
+  writeBatch: (batch: Entry[]) => Promise<unknown>,
+): Promise<void> {
+  for (const [index, groups] of splitIntoChunks(shardGroups, SHARDS_PER_TASK).entries()) {
+    if (index > 0) await waitForTimeout(0);
+    await writeBatch(groups.flat());
+  }
+}
+
 /** Passes `entries` to `writeBatch` a few storage shards at a time, so that each shard is serialized once. */
 export async function writeByShard(
   entries: readonly RecordEntry[],
   writeBatch: (batch: RecordEntry[]) => Promise<unknown>,
 ): Promise<void> {
-  const entriesByShard = new Map<string, RecordEntry[]>();
-  await forEachInChunks(entries, SCANNED_RECORDS_PER_TASK, (entry) =>
-    appendToGroup(entriesByShard, getShardKey(entry.record), entry),
-  );
-  for (const shardGroups of splitIntoChunks([...entriesByShard.values()], SHARDS_PER_TASK)) {
-    await writeBatch(shardGroups.flat());
-    await waitForTimeout(0);
-  }
+  await writeShardGroups(await groupByShard(entries), writeBatch);
 }
 
 export function createRecordSet(entries: readonly RecordEntry[]): RecordSet {
