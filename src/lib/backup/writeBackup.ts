@@ -18,6 +18,7 @@ import { getDeviceLocalTime } from '../../domain/time';
 import type { FileAppender } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
 import { forEachPhoto, mapInSlices, type TaskContext } from '../tasks/taskContext';
+import { startTimeSlice } from '../tasks/timeSlice';
 
 /** A deleted project or session that a live descendant keeps visible is exported as live. */
 const getExportedRecord = (record: JournalRecord) => ({ ...getSharedRecord(record), deletedAt: null });
@@ -60,7 +61,10 @@ export async function writeBackup(
   });
 
   // The manifest is last because it holds the digests of the other entries.
-  await zipWriter.writeEntry(MANIFEST_ENTRY_NAME, new TextEncoder().encode(JSON.stringify(manifest)));
+  const { yieldIfExpired } = startTimeSlice();
+  const manifestBytes = new TextEncoder().encode(JSON.stringify(manifest));
+  await yieldIfExpired();
+  await zipWriter.writeEntry(MANIFEST_ENTRY_NAME, manifestBytes);
   await zipWriter.finishArchive(CHECKSUM_LENGTH);
   await checksumWriter.writeChecksum();
 }

@@ -4,6 +4,9 @@ import { concatBytes } from './concatBytes';
 import { createDataView, DIRECTORY_HEADER, END_RECORD } from './zipFormat';
 import { startTimeSlice } from '../tasks/timeSlice';
 
+/** Longer than the default, because zipping is most of an export's time and a timer can take a frame to fire. */
+const ZIP_SLICE_DURATION_MS = 11;
+
 interface ZipWriterOptions {
   /** JSZip stores the UTC reading of this date, which unzip tools show as local time. */
   entryDate: Date;
@@ -19,7 +22,7 @@ async function generateInSlices(zip: JSZip): Promise<Uint8Array> {
   let isSettled = false;
   void Promise.allSettled([archive]).then(() => (isSettled = true));
 
-  const slice = startTimeSlice();
+  const slice = startTimeSlice(ZIP_SLICE_DURATION_MS);
   while (!isSettled) {
     // Resuming takes one step, so a slice makes progress only if it has two.
     await waitForImmediate();

@@ -12,7 +12,7 @@ import { forEachInChunks, waitForTimeout } from '../tasks/chunking';
 
 /** These sizes keep one task within a frame on an interpreter. */
 const SCANNED_RECORDS_PER_TASK = 2000;
-const SHARDS_PER_TASK = 8;
+const SHARDS_PER_TASK = 4;
 
 export interface RecordEntry {
   name: CollectionName;
