@@ -29,7 +29,9 @@ export function createPhotoFileStore(services: Services, storage: StorageStore, 
     removals.setState(({ dueAtByPhotoId }) => ({ dueAtByPhotoId: { ...dueAtByPhotoId, ...newEntries } }));
   }
 
+  /** Runs in time slices, because a phone removes a file with synchronous calls. */
   async function removeDueFiles(): Promise<void> {
+    const { yieldIfExpired } = startTimeSlice();
     const nowMs = services.getCurrentTime();
     const getDueTimes = () => removals.getState().dueAtByPhotoId;
     const isDue = (photoId: string) => (getDueTimes()[photoId] ?? Infinity) <= nowMs;
@@ -39,8 +41,6 @@ export function createPhotoFileStore(services: Services, storage: StorageStore, 
     // A file is removed only once its tombstone is stored.
     if (!(await storage.flushWrites())) return;
 
-    // A phone removes a file with synchronous calls.
-    const { yieldIfExpired } = startTimeSlice();
     for (const photoId of dueIds) {
       const isDeleted = Boolean(journal.getJournal().getRecord('photos', photoId)?.deletedAt);
       if (isDeleted && isDue(photoId)) await photoFiles.removePhotos([photoId]);
