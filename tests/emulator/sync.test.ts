@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { adminFirestore, listDocumentIds } from './admin';
 import { launchEmulatorPair, waitForPhase, waitUntil } from './emulatorDevices';
 import { purgeTombstones } from '../../functions/src/purgeTombstones';
+import { getSharedRecord } from '../../src/domain/mergeRecord';
 import { getProjectRecords } from '../../src/domain/recordTrees';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import {
@@ -10,6 +11,7 @@ import {
   buildMaterialUse,
   buildNextStep,
   buildPhoto,
+  buildPhotos,
   buildProject,
   buildSession,
 } from '../support/builders';
@@ -146,6 +148,30 @@ it('loses nothing when the server is emptied, and uploads the journal again at t
 
   expect([deviceA.getNotes(session), deviceB.getNotes(session)]).toEqual(['Primed', 'Primed']);
   expect(await listDocumentIds(deviceA.uid, 'sessions')).toEqual([session.id]);
+});
+
+it('pulls a backlog of several pages', async () => {
+  await deviceB.killProcess();
+  deviceA.saveEdits({ photos: buildPhotos(session, 35) });
+  await waitForPhase(deviceA, 'upToDate');
+  await deviceB.launchApp();
+  await waitForPhase(deviceB, 'upToDate');
+
+  expect(deviceB.getJournal().getPhotos(session.id)).toHaveLength(36);
+});
+
+it('pulls several pages of documents that have the same syncedAt', async () => {
+  await deviceB.killProcess();
+  const batch = adminFirestore.batch();
+  for (const record of buildPhotos(session, 35)) {
+    const reference = adminFirestore.doc(`users/${deviceA.uid}/photos/${record.id}`);
+    batch.set(reference, { ...getSharedRecord(record), syncedAt: FieldValue.serverTimestamp() });
+  }
+  await batch.commit();
+  await deviceB.launchApp();
+  await waitForPhase(deviceB, 'upToDate');
+
+  expect(deviceB.getJournal().getPhotos(session.id)).toHaveLength(36);
 });
 
 it('reports a malformed document and keeps syncing the others', async () => {
