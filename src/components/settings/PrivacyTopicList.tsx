@@ -26,7 +26,7 @@ const getTopics = (storeName: string) => [
   {
     icon: Delete02Icon,
     title: 'Deleting',
-    text: 'Text you delete is erased from Firebase after 30 days. You can delete your account from Sync in Settings, and your journal stays on this phone.',
+    text: 'Text you delete is erased from Firebase after 30 days. You can delete your account from Sync in Settings, and your journal stays on this phone. Anything another phone uploads just after that is erased within a day.',
   },
   {
     icon: Image01Icon,

@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
-import { createFirebaseBackend, type Authorization } from './firebaseBackend';
+import { createFirebaseBackend, createFirestore, type Authorization } from './firebaseBackend';
 import type { SyncBackend } from '../../services/SyncBackend';
 
 /** The value of `extra.sync` in app.config.js. */
@@ -25,5 +24,5 @@ export function createPhoneBackend({ googleWebClientId, ...firebaseOptions }: Sy
 
   const app = initializeApp(firebaseOptions);
   const auth = initializeAuth(app, { persistence: getReactNativePersistence(AsyncStorage) });
-  return createFirebaseBackend(auth, getFirestore(app), requestAuthorization);
+  return createFirebaseBackend(auth, createFirestore(app), requestAuthorization);
 }
