@@ -7,7 +7,6 @@ import {
   type BackupRecords,
 } from './backupFormat';
 import { assertChecksum, assertDigest } from './checksum';
-import { parseJsonInChunks } from './chunkedJson';
 import { parseDigest, parseManifest } from './manifest';
 import { parseRecords } from './parseRecords';
 import { readZipDirectory, type ZipEntry } from './zipDirectory';
@@ -56,11 +55,9 @@ function createEntryIndex(entries: readonly ZipEntry[]) {
   return { getEntry, hasEntry: (name: string) => entriesByName.has(rootDirectory + name) };
 }
 
-const parseJson = (bytes: Uint8Array): unknown => JSON.parse(new TextDecoder().decode(bytes));
-
-async function parseEntry(name: string, bytes: Uint8Array, parseBytes: typeof parseJson): Promise<unknown> {
+function parseJson(name: string, bytes: Uint8Array): unknown {
   try {
-    return await parseBytes(bytes);
+    return JSON.parse(new TextDecoder().decode(bytes));
   } catch (error) {
     throw new InvalidBackupError('damaged', `Cannot parse "${name}": ${error}`);
   }
@@ -78,7 +75,7 @@ export async function readBackup(
 
   // The manifest comes first: a later format may change any other part, and must be reported as unknown, not damaged.
   const manifestBytes = await readZipEntry(reader, getEntry(MANIFEST_ENTRY_NAME, RESTORE_LIMITS.manifestByteCount));
-  const manifest = parseManifest(await parseEntry(MANIFEST_ENTRY_NAME, manifestBytes, parseJson));
+  const manifest = parseManifest(parseJson(MANIFEST_ENTRY_NAME, manifestBytes));
   await yieldIfExpired();
 
   const dataEntry = getEntry(DATA_ENTRY_NAME, RESTORE_LIMITS.dataByteCount);
@@ -99,7 +96,8 @@ export async function readBackup(
     const bytes = await readZipEntry(reader, dataEntry);
     await assertDigest(computeSha256, DATA_ENTRY_NAME, bytes, manifest.sha256);
     await yieldIfExpired();
-    const json = await parseEntry(DATA_ENTRY_NAME, bytes, parseJsonInChunks);
+    const json = parseJson(DATA_ENTRY_NAME, bytes);
+    await yieldIfExpired();
     return parseRecords(json, manifest.counts, createSubtask(task, 0.4, 0.5));
   }
   const records = await readRecords();

@@ -8,7 +8,7 @@ import {
   RESTORE_LIMITS,
 } from './backupFormat';
 import { CHECKSUM_LENGTH, computeHexDigest, createChecksumWriter } from './checksum';
-import { encodeArrays } from './chunkedJson';
+import { encodeArrays } from './encodeArrays';
 import type { ExportContents } from './exportContents';
 import type { Manifest } from './manifest';
 import { createZipWriter } from './zipWriter';
