@@ -20,7 +20,7 @@ interface BackupState {
   sharedFiles: { path: string; sharedAt: number }[];
 }
 
-/** Remembers what was exported, and owns the backup files in the cache directory. */
+/** Stores what was exported, and owns the backup files in the cache directory. */
 export function createBackupStore({ services, storageStore, journalStore }: CoreStores) {
   const { cacheFiles, getCurrentTime } = services;
   const state = storageStore.createDeviceState<BackupState>('backup', {

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { JournalStore } from './journalStore';
+import { startPeriodicTask } from './periodicTask';
 import type { StorageStore } from './storageStore';
 import { SECOND_MS } from '../domain/time';
 import { createPhotoFiles } from '../lib/photos/photoFiles';
@@ -10,8 +11,6 @@ import type { Services } from '../services/Services';
 import type { Unsubscribe } from '../services/System';
 
 const CLEANUP_INTERVAL_MS = 5 * SECOND_MS;
-
-export type PhotoFileStore = ReturnType<typeof createPhotoFileStore>;
 
 export function createPhotoFileStore(services: Services, storage: StorageStore, journal: JournalStore) {
   const photoFiles = createPhotoFiles(services);
@@ -53,9 +52,8 @@ export function createPhotoFileStore(services: Services, storage: StorageStore, 
   /** A failed cleanup loses nothing and is repeated at the next interval or launch, so it is not reported. */
   function startCleanup(): Unsubscribe {
     const runSerially = createSerialQueue();
-    void Promise.allSettled([photoFiles.clearStagedPhotos(), runSerially(removeDueFiles)]);
-    const intervalId = setInterval(() => Promise.allSettled([runSerially(removeDueFiles)]), CLEANUP_INTERVAL_MS);
-    return () => clearInterval(intervalId);
+    const runCleanup = () => void Promise.allSettled([runSerially(removeDueFiles)]);
+    return startPeriodicTask(services.system, CLEANUP_INTERVAL_MS, runCleanup);
   }
 
   /** Call after files arrive for existing records. Replacing `getPhotoUri` makes mounted images look for them again. */

@@ -38,6 +38,7 @@ export function isSameTarget(left: TargetKey, right: TargetKey | null): boolean 
 /** Opens one picker at a time and encodes its images. The state is stored, so an import continues after a kill. */
 export function createPhotoImportQueue({ services, storageStore, photoFileStore, toastStore }: CoreStores) {
   const state = storageStore.createDeviceState<PhotoImportState>('photoImports', { imports: [], pickerTarget: null });
+  // One image is decoded at a time, which bounds memory for any selection size.
   const runSerially = createSerialQueue();
   // Unlike pickerTarget, this is false after a restart.
   let isPickerOpen = false;
@@ -48,10 +49,8 @@ export function createPhotoImportQueue({ services, storageStore, photoFileStore,
   async function runImport(target: ImportTarget, { id, sourceUri, sessionId }: PhotoImport): Promise<boolean> {
     if (!isQueued(id)) return true;
     try {
-      const stagedPhoto = await photoFileStore.stagePhoto({ id, sourceUri });
-      // An unsaved photo leaves the cache directory too, since the system may purge that at any time.
-      await photoFileStore.commitPhotos([id]);
-      const isAttached = isQueued(id) && target.attachPhoto(createPhoto({ ...stagedPhoto, sessionId, order: 0 }));
+      const size = await photoFileStore.writePhoto({ id, sourceUri });
+      const isAttached = isQueued(id) && target.attachPhoto(createPhoto({ ...size, id, sessionId, order: 0 }));
       if (!isAttached) await photoFileStore.removePhotos([id]);
       return true;
     } catch (error) {

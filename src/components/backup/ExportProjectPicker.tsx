@@ -75,7 +75,12 @@ function SelectionFooter({ choices, onExport }: Omit<ExportProjectPickerProps, '
   return (
     <ScreenFooter>
       <View className="flex-1 gap-2">
-        <Text variant="chip" color={isWithinLimits ? 'secondary' : 'danger'} aria-live="polite" className="text-center">
+        <Text
+          variant="chip"
+          color={isWithinLimits ? 'secondary' : 'danger'}
+          accessibilityLiveRegion="polite"
+          className="text-center"
+        >
           {getSelectionText(size)}
         </Text>
         <Button label="Export" disabled={size.projectCount === 0 || !isWithinLimits} onPress={onExport} />

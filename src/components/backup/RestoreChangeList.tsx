@@ -21,7 +21,7 @@ function getClosingText({ plan, includesDeleted }: RestorePreview): string {
 
 interface RestoreChangeListProps {
   preview: RestorePreview;
-  /** Left off in the preview, where a further row would move the checkbox that the user just pressed. */
+  /** Omitted in the preview, where a further row would move the checkbox that the user just pressed. */
   listsDeletedItems?: boolean;
 }
 

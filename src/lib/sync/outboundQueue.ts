@@ -44,7 +44,7 @@ export function createOutboundQueue({ local, sessionVersions }: SyncContext) {
     });
   }
 
-  /** Returns the id of the running draft if it is queued only because of the autosave, which is not worth a write. */
+  /** Returns the id of the running draft if it is queued only because of the autosave, which needs no upload. */
   function findDeferredId(): string | undefined {
     const sessionId = local.getRunningSessionId();
     if (sessionId === undefined || !pendingKeys.has(sessionId)) return undefined;

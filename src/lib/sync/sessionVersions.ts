@@ -24,7 +24,7 @@ export interface StoredSessionVersions {
 
 export type SessionVersions = ReturnType<typeof createSessionVersions>;
 
-/** Remembers the server version on which each local session edit is based, which shows what that edit changed. */
+/** Stores the server version on which each local session edit is based, which shows what that edit changed. */
 export function createSessionVersions(storedVersions: StoreApi<StoredSessionVersions>) {
   const syncedSessions = new Map<string, Session>();
 
