@@ -59,3 +59,42 @@ it('includes the values of a failed write in the next write', async () => {
 
   expect((await readStoredJournal(services)).getProjects()).toHaveLength(2);
 });
+
+describe('a project that another device deleted, and that a live session keeps visible', () => {
+  const session = buildSession(project);
+  const createStores = () => createTestStores({ projects: [{ ...project, deletedAt: 1 }], sessions: [session] });
+
+  it('stays when that session is deleted', async () => {
+    const stores = await createStores();
+
+    stores.sessionActions.deleteSession(session.id);
+
+    expect(getProject(stores)).toMatchObject({ deletedAt: null, uploadState: 'pending' });
+  });
+
+  it('becomes live when it is renamed', async () => {
+    const stores = await createStores();
+
+    stores.projectActions.updateProject(project.id, { title: 'Hurricane' });
+
+    expect(getProject(stores).deletedAt).toBeNull();
+  });
+
+  it('can be deleted', async () => {
+    const stores = await createStores();
+
+    stores.projectActions.deleteProject(project.id);
+
+    expect(getProject(stores)).toBeUndefined();
+  });
+});
+
+it('keeps a deleted session that was visible when its last photo is removed', async () => {
+  const session = buildSession(project, { deletedAt: 1 });
+  const photo = buildPhoto(session);
+  const stores = await createTestStores({ projects: [project], sessions: [session], photos: [photo] });
+
+  stores.sessionActions.removePhoto(photo);
+
+  expect(stores.journalStore.getJournal().getSession(session.id).deletedAt).toBeNull();
+});

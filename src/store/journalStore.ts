@@ -2,7 +2,15 @@ import { createStore } from 'zustand/vanilla';
 
 import type { StorageStore } from './storageStore';
 import { createJournalIndex, type Journal } from '../domain/journal';
-import { getChangedFields, mapRecords, type JournalRecord, type RecordSet, type Session } from '../domain/records';
+import {
+  forEachRecord,
+  getChangedFields,
+  mapRecords,
+  type JournalRecord,
+  type RecordSet,
+  type Session,
+} from '../domain/records';
+import { reviveVisibleTombstones } from '../domain/recordTrees';
 import { putShardRecords } from '../lib/storage/shards';
 
 /** Reverts the action that returned it. */
@@ -42,13 +50,15 @@ export function createJournalStore(
   function saveEdits(edits: RecordSet): Undo {
     const nowMs = getCurrentTime();
     const undoFieldsById = new Map<string, Partial<JournalRecord>>();
+    forEachRecord(edits, (name, record) => {
+      const previousRecord = journal.getRecord(name, record.id);
+      undoFieldsById.set(record.id, previousRecord ? getChangedFields(record, previousRecord) : { deletedAt: nowMs });
+    });
 
     applyChanges(
-      mapRecords(edits, (name, record) => {
-        const previousRecord = journal.getRecord(name, record.id);
-        undoFieldsById.set(record.id, previousRecord ? getChangedFields(record, previousRecord) : { deletedAt: nowMs });
+      mapRecords(reviveVisibleTombstones(journal, edits), (name, record) => {
         // Exceeding the previous value makes this edit win even if the device clock is behind.
-        const updatedAt = Math.max(nowMs, (previousRecord?.updatedAt ?? 0) + 1);
+        const updatedAt = Math.max(nowMs, (journal.getRecord(name, record.id)?.updatedAt ?? 0) + 1);
         return { ...record, updatedAt, uploadState: 'pending' };
       }),
     );
