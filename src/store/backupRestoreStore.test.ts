@@ -38,6 +38,14 @@ it('changes nothing at the preview', async () => {
   expect(readUserData(device)).toEqual(initialData);
 });
 
+it('does not count the restored photos as unexported', async () => {
+  const emptyStores = await createTestStores();
+
+  await restoreBackup(emptyStores, backupBytes);
+
+  expect(emptyStores.backupStore.countUnexportedPhotos()).toBe(0);
+});
+
 it('writes every photo file before any record', async () => {
   const fileCounts = [];
   stores.journalStore.state.subscribe(() => fileCounts.push(readUserData(device).files.size));

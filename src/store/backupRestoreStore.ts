@@ -85,6 +85,7 @@ export function createBackupRestoreStore(stores: AppStores) {
       // If this write fails, the storage store reports it and retries.
       return stores.storageStore.flushWrites();
     });
+    stores.backupStore.recordRestore(backup.photoFiles.map(({ photoId }) => ({ id: photoId })));
     stores.photoFileStore.notifyFilesChanged();
     await files.removeFiles();
     setStep({ name: 'restored', preview: { backup, plan, includesDeleted } });

@@ -44,6 +44,11 @@ export function createBackupStore({ services, storageStore, journalStore }: Core
     state.setState({ exportedAt: getCurrentTime(), exportedPhotoKeys: getPhotoIndex().markExported(photos) });
   }
 
+  /** Restored photos are in a backup already, so they do not count as unexported. */
+  function recordRestore(photos: readonly Pick<Photo, 'id'>[]): void {
+    state.setState({ exportedPhotoKeys: getPhotoIndex().markExported(photos) });
+  }
+
   /** Starts or restarts the retention period of the shared file named `fileName`. Returns its path in `cacheFiles`. */
   function retainSharedFile(fileName: string): string {
     const path = `${SHARED_DIRECTORY}/${fileName}`;
@@ -71,6 +76,7 @@ export function createBackupStore({ services, storageStore, journalStore }: Core
     state,
     countUnexportedPhotos: () => getPhotoIndex().countUnexportedPhotos(),
     recordExport,
+    recordRestore,
     createWorkPath: () => `${WORK_DIRECTORY}/${services.createId()}`,
     retainSharedFile,
     reclaimSharedFiles: () => removeSharedFiles(MIN_SHARED_FILE_RETENTION_MS),

@@ -3,7 +3,7 @@ import type { Photo } from '../../domain/records';
 const KEY_SEPARATOR = ' ';
 
 /** The last 48 bits of the id. Whole ids would reach Android's 2 MB limit on a stored value at 50,000 photos. */
-const getPhotoKey = (photo: Photo) => photo.id.slice(-12);
+const getPhotoKey = (photo: Pick<Photo, 'id'>) => photo.id.slice(-12);
 
 export type PhotoExportIndex = ReturnType<typeof createPhotoExportIndex>;
 
@@ -27,7 +27,7 @@ export function createPhotoExportIndex(storedKeys: string, initialPhotos: Iterab
   }
 
   /** Returns the keys of all exported photos that are live, as one string to store. */
-  function markExported(photos: readonly Photo[]): string {
+  function markExported(photos: readonly Pick<Photo, 'id'>[]): string {
     for (const key of photos.map(getPhotoKey)) {
       exportedKeys.add(key);
       unexportedKeys.delete(key);
