@@ -4,7 +4,7 @@
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* A phone's multi-line field grows with its text. */

@@ -15,13 +15,13 @@ async function renderBatchedItems(itemCount, batchSize) {
 it('grows by batchSize, then returns all items of a long list', async () => {
   const { renderedCounts } = await renderBatchedItems(1000, 5);
 
-  expect([...renderedCounts]).toEqual([1, 6, 11, 16, 1000]);
+  expect([...renderedCounts]).toEqual([0, 5, 10, 15, 1000]);
 });
 
 it('stops at the end of a short list', async () => {
   const { renderedCounts } = await renderBatchedItems(4, 2);
 
-  expect([...renderedCounts]).toEqual([1, 3, 4]);
+  expect([...renderedCounts]).toEqual([0, 2, 4]);
 });
 
 it('returns later items at once, so that a scrolled list keeps its offset', async () => {

@@ -31,6 +31,7 @@ import {
 } from '../domain/voiceItems';
 import { MAX_VOICE_PHOTO_COUNT } from '../domain/voiceLimits';
 import { parseTranscript } from '../lib/speech/parseTranscript';
+import { startTimeSlice } from '../lib/tasks/timeSlice';
 
 const PHOTO_LIMIT_MESSAGE = `A voice capture can have up to ${MAX_VOICE_PHOTO_COUNT} photos.`;
 const NOTES_FULL_MESSAGE = 'The session in progress has no room for these notes. Untick it to save them on their own.';
@@ -60,11 +61,14 @@ export function createVoiceReviewStore(stores: AppStores, projectId: string) {
 
   /** Classifies `transcript`. Edited items are kept if it only appends words; otherwise all items are replaced. */
   async function setTranscript(transcript: string): Promise<void> {
+    const { yieldIfExpired } = startTimeSlice();
     const draft = state.getState();
     const appendedText = draft.hasEditedItems ? getAppendedText(draft, transcript) : null;
     const baseDraft = appendedText === null ? EMPTY_VOICE_DRAFT : draft;
     const knownNames = getKnownMaterials(journalStore.getJournal(), projectId).map((use) => use.materialName);
+    await yieldIfExpired();
     const parsed = await parseTranscript(appendedText ?? transcript, services.locale.languageTag, knownNames);
+    await yieldIfExpired();
     state.setState({
       transcript,
       isEnglish: baseDraft.isEnglish && parsed.isEnglish,

@@ -5,10 +5,9 @@ import { SearchField } from './SearchField';
 import { useCurrentOverlay } from '../../hooks/useOverlay';
 import { filterByTerms, parseQuery } from '../../lib/search/matchesQuery';
 import { normalizeText } from '../../lib/search/normalizeText';
-import { CheckCircle } from '../ui/CheckCircle';
+import { ChoiceRow } from '../ui/ChoiceRow';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { ScreenList } from '../ui/ScreenList';
 import { Sheet } from '../ui/Sheet';
 
@@ -54,7 +53,11 @@ function SearchableList<Value>({ options, renderOption }: SearchableListProps<Va
             {renderOption(item.option)}
           </CardCell>
         )}
-        ListEmptyComponent={<EmptyState title="Nothing by that name" message="Try the first few letters of a word." />}
+        ListHeaderComponent={
+          items.length === 0 ? (
+            <EmptyState title="Nothing by that name" message="Try the first few letters of a word." />
+          ) : null
+        }
       />
     </>
   );
@@ -79,16 +82,15 @@ export function OptionSheet<Value extends string | null>({
   const isLongList = options.length > MAX_SHORT_LIST_LENGTH;
 
   function renderOption(option: Option<Value>) {
-    const isSelected = option.value === selectedValue;
     return (
-      <ListRow
+      <ChoiceRow
         key={JSON.stringify(option.value)}
         role="radio"
-        aria-checked={isSelected}
+        isChecked={option.value === selectedValue}
+        isIndicatorTrailing
         title={option.label}
         subtitle={option.subtitle}
         leading={option.leading}
-        trailing={<CheckCircle isChecked={isSelected} />}
         onPress={() => closeWithAction(() => onSelect(option))}
       />
     );

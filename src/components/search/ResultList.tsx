@@ -12,6 +12,9 @@ import type { SearchResults } from '../../lib/search/findResults';
 import { buildGroupItems, buildOverviewItems, type ResultItem } from '../../lib/search/resultItems';
 import { ScreenList } from '../ui/ScreenList';
 
+/** Short, because each keystroke renders all mounted cells again. */
+const DRAW_DISTANCE = 100;
+
 export function ResultList({ search, results }: SearchProps & { results: SearchResults }) {
   const { query, terms, filters, groups } = results;
   const listRef = useRef<FlashListRef<ResultItem>>(null);
@@ -36,6 +39,8 @@ export function ResultList({ search, results }: SearchProps & { results: SearchR
         key={groupName}
         ref={listRef}
         data={items}
+        batchSize={1}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <ResultCell search={search} item={item} terms={terms} />}
         ListHeaderComponent={

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredMount } from './DeferredMount';
 import { ToastStack } from './ToastStack';
 import { ScreenLayoutContext } from '../../context/ScreenLayoutContext';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -47,7 +48,11 @@ export function Screen({ header, footer, floatingAction, isTab, isEdgeToEdge, ch
         offset={{ opened: safeBottom }}
         style={[styles.floatingLayer, { bottom: safeBottom + footerHeight }]}
       >
-        {isFocused && <ToastStack />}
+        {isFocused && (
+          <DeferredMount>
+            <ToastStack />
+          </DeferredMount>
+        )}
         {floatingAction ? <View className="mb-4 mr-5 self-end">{floatingAction}</View> : null}
       </KeyboardStickyView>
     </View>

@@ -13,7 +13,8 @@ interface ListItem {
   type: string;
 }
 
-interface ScreenListProps<Item extends ListItem> extends FlashListProps<Item> {
+/** Has no `ListEmptyComponent`, which would show until the first batch of cells. */
+interface ScreenListProps<Item extends ListItem> extends Omit<FlashListProps<Item>, 'ListEmptyComponent'> {
   ref?: Ref<FlashListRef<Item>>;
   data: readonly Item[];
   /** Items of this type stay at the top while their section scrolls. */
