@@ -53,6 +53,9 @@ test.describe('the photo viewer', () => {
     await pressButton(page, 'Timeline');
     await pressButton(page, /^Photo 2/);
     await expect(getViewer(page)).toContainText('18 of 19');
+    // The gallery attaches its gestures a few frames after it mounts, which is before the fade ends.
+    await expect(getViewer(page).locator('..')).toHaveCSS('opacity', '1');
+    await getViewer(page).hover();
   });
 
   test('shows the previous photo on a swipe to the right', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -32,7 +33,13 @@ const DRAWINGS = {
 export type IllustrationName = keyof typeof DRAWINGS;
 
 /** A decorative drawing for empty, error and introductory states. Hidden from screen readers. */
-export function Illustration({ name, width = VIEW_BOX_WIDTH }: { name: IllustrationName; width?: number }) {
+export const Illustration = memo(function Illustration({
+  name,
+  width = VIEW_BOX_WIDTH,
+}: {
+  name: IllustrationName;
+  width?: number;
+}) {
   const Drawing = DRAWINGS[name];
   const height = (width * VIEW_BOX_HEIGHT) / VIEW_BOX_WIDTH;
 
@@ -44,4 +51,4 @@ export function Illustration({ name, width = VIEW_BOX_WIDTH }: { name: Illustrat
       </Svg>
     </View>
   );
-}
+});
