@@ -3,7 +3,7 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 /** Fills a phone's viewport and the list's draw distance, so the remaining items mount no cells. */
 const MAX_BATCHED_COUNT = 20;
 
-/** Returns a prefix of `items` that grows from zero by `batchSize` per task after the caller mounts, and then all of `items`. */
+/** Returns a prefix of `items` that grows by `batchSize` per task after the caller mounts, and then all of them. */
 export function useBatchedItems<Item>(items: readonly Item[], batchSize: number): readonly Item[] {
   const [itemCount, setItemCount] = useState(0);
   // The deferred value only paces the batches. FlashList mutates its layout while rendering, so its data must not
