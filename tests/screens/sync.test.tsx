@@ -125,7 +125,7 @@ describe('after signing out', () => {
 
   it.each([
     ['Upload and sync', 3],
-    ['Don’t sync', 0],
+    ['Not now', 0],
   ])('asks before using a different account: "%s" uploads %i records', async (buttonName, expectedCount) => {
     await setControls({ loginName: 'sam' });
     await pressButtonAndAdvanceTime('Sign in with Apple');

@@ -16,7 +16,7 @@ export function SignedInView({ phase }: { phase: SyncPhase }) {
     if (phase === 'confirmingAccount') {
       return (
         <ScreenFooter>
-          <Button label="Don’t sync" variant="outline" className="grow" onPress={syncStore.signOut} />
+          <Button label="Not now" variant="outline" className="grow" onPress={syncStore.signOut} />
           <Button label="Upload and sync" className="shrink grow" onPress={syncStore.confirmAccount} />
         </ScreenFooter>
       );
