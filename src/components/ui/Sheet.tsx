@@ -70,7 +70,7 @@ export function Sheet({ title, description, hasUnsavedChanges, onDismiss, footer
         <View
           role="dialog"
           aria-label={title}
-          className="-mx-px -mb-px shrink rounded-t-sheet border border-border bg-sheet"
+          className="shrink rounded-t-sheet border-t border-border bg-sheet"
           onAccessibilityEscape={requestDismiss}
         >
           <GestureDetector gesture={panGesture}>
