@@ -1,4 +1,5 @@
 import Note01Icon from '@hugeicons/core-free-icons/Note01Icon';
+import type { ReactNode } from 'react';
 
 import { LiveItem } from './LiveScrollView';
 import { getFieldError } from '../../domain/fieldSchemas';
@@ -52,6 +53,14 @@ function NoteRow({ sessionId, notes, lineIndex, text }: NoteRowProps) {
   );
 }
 
+function LiveEntry({ children }: { children: ReactNode }) {
+  return (
+    <LiveItem>
+      <SlideIn>{children}</SlideIn>
+    </LiveItem>
+  );
+}
+
 /** A note has no id. With its index as the key, restoring an earlier note would mount, and scroll to, the last row. */
 function getNoteKey(lines: readonly string[], lineIndex: number): string {
   const duplicateCount = lines.slice(0, lineIndex).filter((line) => line === lines[lineIndex]).length;
@@ -76,30 +85,24 @@ export function LiveEntryList({ sessionId, projectId }: { sessionId: string; pro
   return (
     <ListGroup>
       {materialUses.map((materialUse) => (
-        <LiveItem key={materialUse.id}>
-          <SlideIn>
-            <MaterialRow
-              projectId={projectId}
-              materialUse={materialUse}
-              onSave={sessionActions.saveMaterialUse}
-              onRemove={sessionActions.removeMaterialUse}
-            />
-          </SlideIn>
-        </LiveItem>
+        <LiveEntry key={materialUse.id}>
+          <MaterialRow
+            projectId={projectId}
+            materialUse={materialUse}
+            onSave={sessionActions.saveMaterialUse}
+            onRemove={sessionActions.removeMaterialUse}
+          />
+        </LiveEntry>
       ))}
       {issues.map((issue) => (
-        <LiveItem key={issue.id}>
-          <SlideIn>
-            <IssueRow issue={issue} onSave={sessionActions.saveIssue} onRemove={sessionActions.removeIssue} />
-          </SlideIn>
-        </LiveItem>
+        <LiveEntry key={issue.id}>
+          <IssueRow issue={issue} onSave={sessionActions.saveIssue} onRemove={sessionActions.removeIssue} />
+        </LiveEntry>
       ))}
       {splitNotes(notes).map((text, lineIndex, lines) => (
-        <LiveItem key={getNoteKey(lines, lineIndex)}>
-          <SlideIn>
-            <NoteRow sessionId={sessionId} notes={notes} lineIndex={lineIndex} text={text} />
-          </SlideIn>
-        </LiveItem>
+        <LiveEntry key={getNoteKey(lines, lineIndex)}>
+          <NoteRow sessionId={sessionId} notes={notes} lineIndex={lineIndex} text={text} />
+        </LiveEntry>
       ))}
     </ListGroup>
   );

@@ -5,6 +5,7 @@ import { GUTTER } from '../../constants/layout';
 import { ScreenLayoutContext } from '../../context/ScreenLayoutContext';
 import { useBatchedItems } from '../../hooks/useBatchedItems';
 
+/** FlashList's default on a phone. In a browser its default is 500, with which the preview would mount more cells. */
 const DRAW_DISTANCE = 250;
 
 interface ListItem {
