@@ -76,6 +76,14 @@ test('export in parts', async ({ page }) => {
   await captureScreen(page, 'backup-export-over-limit');
 });
 
+test('export of a project above the limit', async ({ page }) => {
+  await loadDemoData(page);
+  await setReturnValue(page, 'documentFiles', 'getByteCount', 5e8);
+  await openBackupPage(page, 'Export backup');
+  await page.getByRole('checkbox', { name: /Part 1 of 3/ }).click();
+  await captureScreen(page, 'backup-export-split-project');
+});
+
 test('photos on another device', async ({ page }) => {
   await loadDemoData(page);
   await saveRecords(page, buildProjectRecords({ photoCount: 3 }));

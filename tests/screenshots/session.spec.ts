@@ -92,3 +92,10 @@ test('long session, its menu and its Resume', async ({ page }) => {
   await pressButton(page, '+2 more');
   await captureScreen(page, 'resume-steps');
 });
+
+test('photos that the picker is still loading', async ({ page }) => {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Library');
+  await fileChooser;
+  await captureScreen(page, 'live-photo-loading');
+});
